@@ -1,0 +1,33 @@
+/** @type {import('./index.mjs').ShopProfile} */
+export const teaShop = {
+  key: 'tea',
+  name: 'Trà Sữa Mây · Gò Vấp',
+  reportingEnabled: true,
+  shiftDayStartHour: 4,
+  demandByHour: '333333445567766789999864',
+  stayMinutesRange: [50, 100],
+  guestCountRange: [1, 4],
+  orderCountRange: [1, 2],
+  takeawaysPerHour: 2,
+  memberCount: 40,
+  dailyIncidents: ['cancellation'],
+  staffNames: ['Tường Vi', 'Gia Bảo', 'Yến Nhi'],
+  areas: [{ name: 'Trong nhà', tableNames: ['B1', 'B2', 'B3', 'B4', 'B5', 'B6'] }],
+  menu: [
+    ['Trà sữa trân châu', 35_000],
+    ['Sữa tươi đường đen', 42_000],
+    ['Trà vải', 38_000],
+    ['Trà ô long kem sữa', 45_000],
+    ['Bánh tráng trộn', 25_000],
+    ['Trà chanh giã tay', 28_000],
+    ['Cá viên chiên', 30_000],
+  ],
+  stock: [
+    ['Trân châu đen', 'kg', 5],
+    ['Vải ngâm', 'hộp', 6],
+    ['Trà ô long', 'kg', 2],
+    ['Bột sữa', 'kg', 6],
+    ['Đường đen', 'kg', 4],
+    ['Ly nhựa 700 ml', 'cái', 200],
+  ],
+};
