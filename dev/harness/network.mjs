@@ -1,9 +1,22 @@
 import { once } from 'node:events';
 import net from 'node:net';
+import os from 'node:os';
 import getPort, { portNumbers } from 'get-port';
 import shuffle from 'lodash/shuffle.js';
 
 export const LOOPBACK_HOST = '127.0.0.1';
+
+const VIRTUAL_INTERFACE_PATTERN =
+  /^(docker|br-|bridge|veth|virbr|vmnet|vboxnet|u?tun|wg|tailscale)/;
+
+/** This computer's address on the local network, or loopback when it has none. */
+export function findLanHost() {
+  const lanInterface = Object.entries(os.networkInterfaces())
+    .filter(([name]) => !VIRTUAL_INTERFACE_PATTERN.test(name))
+    .flatMap(([, addresses]) => addresses)
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  return lanInterface?.address ?? LOOPBACK_HOST;
+}
 
 /** The range is below the ephemeral ports, so an outgoing connection cannot take the result. */
 export function findFreePort() {

@@ -3,12 +3,11 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
 import qrCode from 'qrcode';
 import { generateSecret, startBackend } from '../harness/backend.mjs';
 import { dropDatabase, ensureDatabase, getConfiguredDatabaseName } from '../harness/database.mjs';
 import { readJsonFile, writeJsonFile } from '../harness/jsonFile.mjs';
-import { LOOPBACK_HOST } from '../harness/network.mjs';
+import { findLanHost, LOOPBACK_HOST } from '../harness/network.mjs';
 import { runExpo } from '../harness/preview.mjs';
 import { runScript } from '../harness/script.mjs';
 import { buildServer } from '../harness/server.mjs';
@@ -100,9 +99,7 @@ await runScript(async (addCleanup) => {
   const apiPort = await getRequiredPort('API_PORT', 8080);
   const expoPort = await getRequiredPort('EXPO_PORT', 8081);
   const pushRelayPort = await getRequiredPort('PUSH_RELAY_PORT', 8088);
-  const publicHost = flags.localhost
-    ? LOOPBACK_HOST
-    : process.env.LAN_HOST || (await lanNetwork()).address;
+  const publicHost = flags.localhost ? LOOPBACK_HOST : process.env.LAN_HOST || findLanHost();
   const apiUrl = `http://${publicHost}:${apiPort}`;
 
   const databaseName = getDatabaseName();
