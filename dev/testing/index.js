@@ -1,0 +1,5 @@
+export { createDeferredReply, createErrorReply } from './apiServer';
+export { createFakeDevice } from './fakeDevice';
+export { createAccount, TOKEN } from './fixtures/account';
+export { createShop, createShopId, createShopState, SHOP_ID } from './fixtures/shops';
+export { fillFields, press, renderApp } from './renderApp';

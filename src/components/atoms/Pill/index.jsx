@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { useTheme } from '../../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import useStyles from './styles';
+
+/** A soft label. With `onPress` it is a button with a full touch target around it. */
+export function Pill({ label, tone = 'neutral', icon, iconColor, onPress, style, ...buttonProps }) {
+  const styles = useStyles();
+  const { color, backgroundColor } = useTheme().tones[tone];
+  const pill = (
+    <View style={[styles.pill, { backgroundColor }, !onPress && style]}>
+      {icon && <Icon name={icon} size={icon === 'ellipse' ? 9 : 13} color={iconColor ?? color} />}
+      <Text variant="smallStrong" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+  if (!onPress) return pill;
+  return (
+    <Touchable {...buttonProps} onPress={onPress} style={[styles.target, style]}>
+      {pill}
+    </Touchable>
+  );
+}

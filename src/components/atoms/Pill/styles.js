@@ -1,0 +1,15 @@
+import { createStyles } from '../../../theme';
+
+export default createStyles(({ radius, spacing, touchTarget }) => ({
+  pill: {
+    minHeight: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+  target: { minHeight: touchTarget, maxWidth: '100%', justifyContent: 'center' },
+}));

@@ -1,0 +1,17 @@
+import { createStyles } from '../../../theme';
+
+export default createStyles(({ spacing }) => ({
+  gradient: { paddingBottom: spacing.sm },
+  overlappedGradient: { paddingBottom: 42 },
+  bar: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  titles: { flex: 1, marginRight: spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  overlap: { marginTop: -30, paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { Figure } from '../../atoms/Figure';
+import { Skeleton } from '../../atoms/Skeleton';
+import { Text } from '../../atoms/Text';
+import useStyles from './styles';
+
+/** A screen's main figure on the gradient. Without a `value` it shows a placeholder. */
+export function HeaderFigure({ label, value, ...figureProps }) {
+  const styles = useStyles();
+  return (
+    <View>
+      <Text variant="caption" color="onHeaderSecondary">
+        {label}
+      </Text>
+      {value ? (
+        <Figure {...figureProps} value={value} variant="display" color="onHeader" />
+      ) : (
+        <Skeleton isOnHeader width={220} height={34} radius={10} style={styles.placeholder} />
+      )}
+    </View>
+  );
+}

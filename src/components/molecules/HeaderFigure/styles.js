@@ -1,0 +1,5 @@
+import { createStyles } from '../../../theme';
+
+export default createStyles(() => ({
+  placeholder: { marginVertical: 6 },
+}));

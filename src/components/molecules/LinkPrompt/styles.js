@@ -1,0 +1,10 @@
+import { createStyles } from '../../../theme';
+
+export default createStyles(() => ({
+  prompt: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

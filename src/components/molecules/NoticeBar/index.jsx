@@ -1,0 +1,22 @@
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import useStyles from './styles';
+
+const DURATION_MS = 5000;
+
+export function NoticeBar() {
+  const styles = useStyles();
+  const { message, isVisible, hideNotice } = useStore(useRuntime().stores.notice);
+  return (
+    <Snackbar
+      key={message}
+      visible={isVisible}
+      duration={DURATION_MS}
+      onDismiss={hideNotice}
+      style={styles.bar}
+    >
+      {message}
+    </Snackbar>
+  );
+}

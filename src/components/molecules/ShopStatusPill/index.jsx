@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShopStatus } from '../../../hooks';
+import { Pill } from '../../atoms/Pill';
+import { ConnectionSheet } from '../ConnectionSheet';
+import { SHOP_STATE_LOOKS } from './looks';
+
+/** A shop's status, which opens its Connection sheet. It is absent while the app is not live. */
+export function ShopStatusPill({ shopId, isOnHeader, style }) {
+  const { t } = useTranslation();
+  const { state, hasWarning } = useShopStatus(shopId);
+  const [openShopId, setOpenShopId] = useState(null);
+  const label = t(`status.${state}`);
+  const look = hasWarning ? { tone: 'warning', icon: 'warning' } : SHOP_STATE_LOOKS[state];
+  const headerLook = {
+    tone: 'header',
+    iconColor: look?.icon === 'ellipse' ? 'liveDot' : undefined,
+  };
+
+  return (
+    <>
+      {state !== 'unknown' && (
+        <Pill
+          {...look}
+          {...(isOnHeader && headerLook)}
+          label={label}
+          aria-label={t(hasWarning ? 'status.openWithWarning' : 'status.open', { status: label })}
+          onPress={() => setOpenShopId(shopId)}
+          style={style}
+        />
+      )}
+      {openShopId === shopId && (
+        <ConnectionSheet shopId={shopId} onDismiss={() => setOpenShopId(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+export { useApiForm } from './useApiForm';
+export { useFormat } from './useFormat';
+export { useRefresh } from './useRefresh';
+export { useRefreshControl } from './useRefreshControl';
+export { usePagedResource, useResource } from './useResource';
+export { useShopStatus } from './useShopStatus';
+export * from './useStores';

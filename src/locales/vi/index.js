@@ -1,0 +1,27 @@
+import common from './common.json';
+import status from './status.json';
+import connection from './connection.json';
+import errors from './errors.json';
+import validation from './validation.json';
+import auth from './auth.json';
+import link from './link.json';
+import chain from './chain.json';
+import profile from './profile.json';
+import photo from './photo.json';
+import notifications from './notifications.json';
+import team from './team.json';
+
+export default {
+  team,
+  notifications,
+  photo,
+  profile,
+  chain,
+  link,
+  auth,
+  validation,
+  errors,
+  connection,
+  status,
+  common,
+};

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar, Gradient, IconButton, Text, Touchable } from '../../../components';
+import { useAccount, useFormat, useShopsStore } from '../../../hooks';
+import { selectShops } from '../../../stores/shopsStore';
+import { getDay } from '../../../utils/time';
+import useStyles from './styles';
+
+function selectBarState(state) {
+  const shops = selectShops(state);
+  return {
+    serverNow: state.serverNow,
+    timezone: shops[0]?.timezone,
+    // An account that holds only manager access cannot link a shop.
+    canLinkShop: shops.length === 0 || shops.some(({ role }) => role === 'owner'),
+  };
+}
+
+export function TopBar() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const account = useAccount();
+  const { serverNow, timezone, canLinkShop } = useShopsStore(selectBarState);
+
+  return (
+    <Gradient isHorizontal style={{ paddingTop: top }}>
+      <View style={styles.bar}>
+        <View style={styles.titles}>
+          <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+            {timezone ? formatDay(getDay(serverNow, timezone), 'long') : account.displayName}
+          </Text>
+          <Text role="heading" variant="title" color="onHeader">
+            {t('chain.title')}
+          </Text>
+        </View>
+        <IconButton
+          isOnHeader
+          icon="add"
+          label={t('chain.addShop')}
+          onPress={() => navigation.navigate(canLinkShop ? 'LinkShop' : 'AcceptInvitation')}
+        />
+        <Touchable
+          aria-label={t('profile.title')}
+          onPress={() => navigation.navigate('Profile')}
+          style={styles.profile}
+        >
+          <Avatar isOnHeader name={account.displayName} photoUrl={account.photoUrl} />
+        </Touchable>
+      </View>
+    </Gradient>
+  );
+}

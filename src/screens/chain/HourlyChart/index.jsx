@@ -1,0 +1,75 @@
+import maxBy from 'lodash/maxBy';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../components';
+import { useFormat } from '../../../hooks';
+import useStyles from './styles';
+
+const CHART_HEIGHT = 52;
+const MIN_BAR_HEIGHT = 3;
+const MAX_LABEL_COUNT = 5;
+
+/**
+ * Today's revenue by hour, in front of last week's. Where only some shops are compared, their
+ * share of today's bar is the solid part.
+ */
+export function HourlyChart({ hours, hasComparison }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatHour, formatMoney } = useFormat();
+  const peak = maxBy(hours, 'revenue');
+  const maxRevenue = Math.max(1, peak.revenue, maxBy(hours, 'lastWeekRevenue').lastWeekRevenue);
+  const getHeight = (amount) => ({
+    height: Math.max(MIN_BAR_HEIGHT, (amount / maxRevenue) * CHART_HEIGHT),
+  });
+  const labelInterval = Math.ceil(hours.length / MAX_LABEL_COUNT);
+  const summary =
+    peak.revenue > 0
+      ? t('chain.hourlyPeak', { hour: formatHour(peak.hour), amount: formatMoney(peak.revenue) })
+      : t('chain.hourlyEmpty');
+
+  return (
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
+      <View style={[styles.columns, { height: CHART_HEIGHT }]}>
+        {hours.map(({ hour, isFuture, revenue, comparedRevenue, lastWeekRevenue }) => (
+          <View key={hour} style={styles.column}>
+            <View style={[styles.lastWeekBar, getHeight(lastWeekRevenue)]} />
+            {!isFuture && revenue > 0 && (
+              <View style={[styles.todayBar, !hasComparison && styles.wideBar, getHeight(revenue)]}>
+                <View style={styles.uncomparedPart} />
+                <View
+                  style={[
+                    styles.comparedPart,
+                    getHeight(hasComparison ? comparedRevenue : revenue),
+                  ]}
+                />
+              </View>
+            )}
+          </View>
+        ))}
+      </View>
+      <View style={styles.labels}>
+        {hours.map(({ hour }, index) => {
+          const spanLength = Math.min(labelInterval, hours.length - index);
+          return (
+            index % labelInterval === 0 && (
+              <View key={hour} style={{ flex: spanLength }}>
+                {spanLength / hours.length > 0.125 && (
+                  <Text
+                    isTabular
+                    variant="small"
+                    color="onHeaderSecondary"
+                    maxFontSizeMultiplier={1.1}
+                    numberOfLines={1}
+                  >
+                    {formatHour(hour)}
+                  </Text>
+                )}
+              </View>
+            )
+          );
+        })}
+      </View>
+    </View>
+  );
+}

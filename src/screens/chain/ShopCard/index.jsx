@@ -1,0 +1,141 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Card,
+  Figure,
+  Pill,
+  SegmentBar,
+  ShopStatusPill,
+  StaleTheme,
+  Text,
+  Touchable,
+} from '../../../components';
+import { useFormat, useShop, useShopStatus } from '../../../hooks';
+import useStyles from './styles';
+
+const createActivityAlert = (countField, type, look) => ({
+  countField,
+  look,
+  screen: 'Activities',
+  params: { type },
+});
+
+const ALERTS = [
+  createActivityAlert('itemCancelCount', 'item_cancel', { icon: 'close-circle', tone: 'error' }),
+  createActivityAlert('invoiceEditCount', 'invoice_edit', { icon: 'create', tone: 'warning' }),
+  createActivityAlert('invoiceDeleteCount', 'invoice_delete', { icon: 'trash', tone: 'error' }),
+  {
+    countField: 'lowStockCount',
+    look: { icon: 'cube', tone: 'warning' },
+    screen: 'Inventory',
+    params: { isLowOnly: true },
+  },
+];
+
+function Occupancy({ shop: { occupiedTableCount, awaitingPaymentTableCount, tableCount } }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      aria-label={t('chain.occupancy', { occupiedTableCount, tableCount })}
+      style={styles.occupancy}
+    >
+      <Text color="textSecondary" align="right">
+        <Text isTabular variant="bodyStrong">{`${occupiedTableCount}/${tableCount}`}</Text>{' '}
+        {t('chain.tables')}
+      </Text>
+      <SegmentBar
+        total={tableCount}
+        segments={[
+          { value: occupiedTableCount - awaitingPaymentTableCount, color: 'chartPrimary' },
+          { value: awaitingPaymentTableCount, color: 'chartOrange' },
+        ]}
+      />
+    </View>
+  );
+}
+
+function Figures({ shop, isPastDay }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatDay, formatMoney, formatNumber } = useFormat();
+  const invoices = t('chain.invoiceCount', {
+    count: shop.invoiceCount,
+    formattedCount: formatNumber(shop.invoiceCount),
+  });
+  return (
+    <View style={styles.figures}>
+      <View accessible>
+        <Figure variant="title" identity={shop.id} value={formatMoney(shop.revenue)} />
+        <Text variant="caption" color="textSecondary">
+          {isPastDay ? `${invoices} · ${formatDay(shop.shiftDay)}` : invoices}
+        </Text>
+      </View>
+      <Occupancy shop={shop} />
+    </View>
+  );
+}
+
+/** `onOpen(shopId, screen, params)` opens one of the shop's tabs. */
+export const ShopCard = memo(function ShopCard({ shopId, onOpen }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const shop = useShop(shopId);
+  const status = useShopStatus(shopId);
+  if (!shop) return null;
+
+  const openTables = () => onOpen(shopId, 'Tables');
+  const alerts = ALERTS.filter(({ countField }) => shop[countField] > 0);
+  return (
+    <StaleTheme isStale={status.isStale}>
+      {/* Not a button itself: that would hide the buttons inside it from screen readers. */}
+      <Touchable
+        testID={`shop-card-${shopId}`}
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={openTables}
+        style={styles.target}
+      >
+        <Card style={styles.card}>
+          <View style={styles.header}>
+            <Touchable
+              onPress={openTables}
+              aria-label={`${shop.name}, ${status.description}`}
+              style={styles.identity}
+            >
+              <Avatar isSquare name={shop.name} photoUrl={shop.photoUrl} />
+              <View style={styles.names}>
+                <Text variant="bodyStrong" numberOfLines={3}>
+                  {shop.name}
+                </Text>
+                <Text variant="caption" color="textSecondary">
+                  {status.description}
+                </Text>
+              </View>
+            </Touchable>
+            <ShopStatusPill shopId={shopId} />
+          </View>
+          {shop.lastSyncAt !== null && <Figures shop={shop} isPastDay={status.isPastDay} />}
+          {alerts.length > 0 && (
+            <View style={styles.alerts}>
+              {alerts.map(({ countField, look, screen, params }) => (
+                <Pill
+                  key={countField}
+                  {...look}
+                  {...(status.isStale && { tone: 'neutral' })}
+                  label={t(`chain.alerts.${countField}`, { count: shop[countField] })}
+                  onPress={() => onOpen(shopId, screen, params)}
+                  style={styles.alert}
+                />
+              ))}
+            </View>
+          )}
+        </Card>
+      </Touchable>
+    </StaleTheme>
+  );
+});

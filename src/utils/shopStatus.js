@@ -1,0 +1,16 @@
+import { isDisconnected } from '../stores/connectionStore';
+
+/** @returns {'waiting' | 'offline' | 'syncing' | 'online'} The state of the shop software. */
+export function getSyncState({ lastSyncAt, agentStatus, pendingChangeCount }) {
+  if (lastSyncAt === null) return 'waiting';
+  if (agentStatus === 'offline') return 'offline';
+  return pendingChangeCount > 0 ? 'syncing' : 'online';
+}
+
+/** Whether the shop's figures are shown greyed. */
+export const isShopStale = (shop, connectionStatus) =>
+  isDisconnected(connectionStatus) || shop.agentStatus === 'offline';
+
+/** Whether a held summary belongs to a shift day that has ended since it was received. */
+export const hasShiftDayEnded = (shop, connectionStatus, serverNow) =>
+  connectionStatus !== 'live' && Date.parse(shop.shiftDayEndsAt) <= serverNow;

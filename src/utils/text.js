@@ -1,0 +1,19 @@
+/** Folds case and accents for search: "Đường" becomes "duong", from NFC or NFD. */
+export function normalizeSearchText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/đ/g, 'd')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the initials of the last two words, which tell Vietnamese names and branches apart. */
+export function getInitials(name) {
+  const words = name.normalize('NFC').match(/[\p{L}\p{N}]+/gu) ?? [];
+  return words
+    .slice(-2)
+    .map(([firstCharacter]) => firstCharacter.toUpperCase())
+    .join('');
+}

@@ -1,0 +1,75 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/vi';
+import timezonePlugin from 'dayjs/plugin/timezone';
+import utcPlugin from 'dayjs/plugin/utc';
+
+dayjs.extend(utcPlugin);
+dayjs.extend(timezonePlugin);
+
+const DAY_PATTERN = 'YYYY-MM-DD';
+
+const DAY_PATTERNS = {
+  en: {
+    full: 'D MMM YYYY',
+    short: 'D MMM',
+    long: 'dddd, D MMMM',
+    weekday: 'dddd',
+    weekdayShort: 'ddd',
+    month: 'MMM YYYY',
+    monthShort: 'MMM',
+  },
+  vi: {
+    full: 'DD/MM/YYYY',
+    short: 'DD/MM',
+    long: 'dddd, DD/MM/YYYY',
+    weekday: 'dddd',
+    weekdayShort: 'dd',
+    month: 'MM/YYYY',
+    monthShort: '[Th]M',
+  },
+};
+
+// A "day" is a YYYY-MM-DD string. Days are handled in UTC, so the phone's timezone has no effect.
+
+export const getDay = (timestamp, timezone) => dayjs(timestamp).tz(timezone).format(DAY_PATTERN);
+
+export const addDays = (day, count) => dayjs.utc(day).add(count, 'day').format(DAY_PATTERN);
+
+/** Counts the days from `from` to `to`, both included. */
+export const countDays = (from, to) => dayjs.utc(to).diff(dayjs.utc(from), 'day') + 1;
+
+export const getMonthStart = (day) => dayjs.utc(day).startOf('month').format(DAY_PATTERN);
+
+/** Returns the Monday of the week that holds `day`. */
+export const getWeekStart = (day) => addDays(day, -((dayjs.utc(day).day() + 6) % 7));
+
+/** Native date pickers work with a Date in the phone's timezone. */
+export const convertDayToLocalDate = (day) => dayjs(day).hour(12).toDate();
+
+export const convertLocalDateToDay = (date) => dayjs(date).format(DAY_PATTERN);
+
+export function createTimeFormat(language) {
+  const formatDay = (day, style = 'full') =>
+    dayjs.utc(day).locale(language).format(DAY_PATTERNS[language][style]);
+  const formatTime = (timestamp, timezone) => dayjs(timestamp).tz(timezone).format('HH:mm');
+  const formatDateTime = (timestamp, timezone) =>
+    `${formatTime(timestamp, timezone)}, ${formatDay(getDay(timestamp, timezone))}`;
+
+  return {
+    formatDay,
+    formatTime,
+    formatDateTime,
+    formatDayRange: (from, to) => {
+      if (from === to) return formatDay(from, 'short');
+      const style = dayjs.utc(from).isSame(dayjs.utc(to), 'year') ? 'short' : 'full';
+      return `${formatDay(from, style)} – ${formatDay(to, style)}`;
+    },
+    /** Formats the time, with its date when `timestamp` is not on the same day as `now`. */
+    formatRecentTime: (timestamp, timezone, now) =>
+      getDay(timestamp, timezone) === getDay(now, timezone)
+        ? formatTime(timestamp, timezone)
+        : formatDateTime(timestamp, timezone),
+    /** Formats an hour on the shift-day scale, where 25 is 01:00 after midnight. */
+    formatHour: (hour) => `${String(hour % 24).padStart(2, '0')}:00`,
+  };
+}
