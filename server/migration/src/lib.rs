@@ -1,0 +1,19 @@
+//! Database migrations. A released migration is never edited: add a new one.
+
+use sea_orm_migration::prelude::*;
+
+mod m20270110_000001_accounts_and_shops;
+mod m20270110_000002_shop_records;
+
+pub use sea_orm_migration::MigratorTrait;
+
+pub struct Migrator;
+
+impl MigratorTrait for Migrator {
+    fn migrations() -> Vec<Box<dyn MigrationTrait>> {
+        vec![
+            Box::new(m20270110_000001_accounts_and_shops::Migration),
+            Box::new(m20270110_000002_shop_records::Migration),
+        ]
+    }
+}

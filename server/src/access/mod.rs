@@ -1,0 +1,5 @@
+//! Who may see which shop.
+
+mod authorized_shop;
+
+pub use authorized_shop::{AuthorizedShop, ShopPath, ShopRecordPath};

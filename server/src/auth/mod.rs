@@ -1,0 +1,6 @@
+//! Registration, sign-in and sessions.
+
+pub mod fields;
+pub mod password;
+pub mod routes;
+pub mod session;

@@ -1,0 +1,100 @@
+//! The operator's `shop` commands. Results are JSON on stdout.
+
+use anyhow::{Context, Result, ensure};
+use chrono_tz::Tz;
+use clap::{ArgAction, Subcommand};
+use sea_orm::{ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder};
+use serde::Serialize;
+use uuid::Uuid;
+
+use crate::clock::{Clock, SystemClock};
+use crate::entities::{rejected_change, shop};
+use crate::ingest::changes::ShopName;
+use crate::shops::provisioning;
+
+#[derive(Subcommand)]
+pub enum ShopCommand {
+    /// Create a shop and print its id and agent key
+    Create {
+        #[arg(long, value_parser = |name: &str| ShopName::try_from(name.to_owned()))]
+        name: ShopName,
+        /// An IANA name, such as Asia/Ho_Chi_Minh
+        #[arg(long)]
+        timezone: Tz,
+        /// Turn on online reporting
+        #[arg(long)]
+        reporting: bool,
+    },
+    /// List every shop with its owners
+    List,
+    /// Replace a shop's agent key and print the new one
+    RotateKey { shop_id: Uuid },
+    /// Turn online reporting on or off
+    SetReporting {
+        shop_id: Uuid,
+        #[arg(action = ArgAction::Set)]
+        enabled: bool,
+    },
+    /// Print the changes of a shop that were rejected and not corrected since
+    RejectedChanges { shop_id: Uuid },
+    /// Delete a shop with all of its data
+    Delete {
+        shop_id: Uuid,
+        /// Confirm the deletion, which cannot be undone
+        #[arg(long)]
+        yes: bool,
+    },
+}
+
+impl ShopCommand {
+    pub async fn run(self, database: &DatabaseConnection) -> Result<()> {
+        match self {
+            Self::Create {
+                name,
+                timezone,
+                reporting,
+            } => {
+                let now = SystemClock.now();
+                print_json(
+                    provisioning::create_shop(database, name.0, timezone, reporting, now).await?,
+                )
+            }
+            Self::List => print_json(provisioning::list_shops(database).await?),
+            Self::RotateKey { shop_id } => {
+                let shop = load_shop(database, shop_id).await?;
+                print_json(provisioning::rotate_agent_key(database, shop.id).await?)
+            }
+            Self::SetReporting { shop_id, enabled } => {
+                let shop = load_shop(database, shop_id).await?;
+                Ok(provisioning::set_reporting(database, shop.id, enabled).await?)
+            }
+            Self::RejectedChanges { shop_id } => {
+                let shop = load_shop(database, shop_id).await?;
+                let rejected_changes = rejected_change::Entity::find()
+                    .filter(rejected_change::Column::ShopId.eq(shop.id))
+                    .order_by_desc(rejected_change::Column::RejectedAt);
+                print_json(rejected_changes.all(database).await?)
+            }
+            Self::Delete { shop_id, yes } => {
+                let shop = load_shop(database, shop_id).await?;
+                ensure!(
+                    yes,
+                    "this deletes all data of {:?}: repeat with --yes",
+                    shop.name
+                );
+                shop::Entity::delete_by_id(shop.id).exec(database).await?;
+                Ok(())
+            }
+        }
+    }
+}
+
+async fn load_shop(database: &DatabaseConnection, shop_id: Uuid) -> Result<shop::Model> {
+    let shop = shop::Entity::find_by_id(shop_id).one(database).await?;
+    shop.with_context(|| format!("no shop has the id {shop_id}"))
+}
+
+fn print_json(value: impl Serialize) -> Result<()> {
+    println!("{}", serde_json::to_string(&value)?);
+    Ok(())
+}

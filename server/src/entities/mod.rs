@@ -1,0 +1,21 @@
+//! SeaORM models, one for each database table.
+
+pub mod account;
+pub mod activity;
+pub mod daily_item_report;
+pub mod daily_report;
+pub mod dining_table;
+pub mod inventory_item;
+pub mod invoice;
+pub mod invoice_revision;
+pub mod member;
+pub mod member_photo;
+pub mod member_transaction;
+pub mod notification_preference;
+pub mod pairing_code;
+pub mod rejected_change;
+pub mod report_progress;
+pub mod session;
+pub mod shop;
+pub mod shop_access;
+pub mod table_session;

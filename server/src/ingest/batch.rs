@@ -1,0 +1,269 @@
+//! The state of a shop while a batch is applied to it in memory.
+
+use std::collections::BTreeSet;
+
+use chrono::{DateTime, NaiveDate, Utc};
+
+use super::changes::{
+    Change, InventoryItemRecord, MemberRecord, MemberTransactionRecord, ShopRecord,
+};
+use super::load::StoredRecords;
+use super::parse::{ParsedChange, ParsedChanges, Rejection};
+use super::record_set::RecordSet;
+use crate::entities::notification_preference::NotificationType;
+use crate::entities::rejected_change::RejectedChange;
+use crate::entities::shop::{LastBatch, TopicVersions};
+use crate::entities::{
+    activity, daily_report, dining_table, inventory_item, invoice, invoice_revision, member,
+    member_transaction, rejected_change, shop, table_session,
+};
+use crate::members::search::normalize_for_search;
+use crate::notifications::queue::Alert;
+use crate::shops::shop_clock::ShopClock;
+
+/// What an agent's request says about its connection.
+#[derive(Clone, Copy)]
+pub struct Contact {
+    pub received_at: DateTime<Utc>,
+    pub clock_offset_seconds: i64,
+    pub pending_change_count: i64,
+}
+
+pub enum Outcome {
+    Accepted,
+    /// An older revision than the stored one. It does not clear the record's rejection.
+    Outdated,
+}
+
+pub struct Batch {
+    pub shop: shop::Model,
+    pub previous_version: i64,
+    pub previous_topic_versions: TopicVersions,
+    pub received_at: DateTime<Utc>,
+    pub tables: RecordSet<dining_table::Model>,
+    pub sessions: RecordSet<table_session::Model>,
+    pub invoices: RecordSet<invoice::Model>,
+    pub invoice_revisions: Vec<invoice_revision::Model>,
+    pub activities: RecordSet<activity::Model>,
+    pub inventory_items: RecordSet<inventory_item::Model>,
+    pub members: RecordSet<member::Model>,
+    pub member_transactions: RecordSet<member_transaction::Model>,
+    pub daily_reports: RecordSet<daily_report::Model, NaiveDate>,
+    pub rejections: RecordSet<rejected_change::Model>,
+    pub rejected_changes: Vec<RejectedChange>,
+    pub alerts: Vec<Alert>,
+    rejected_record_keys: BTreeSet<String>,
+}
+
+impl Batch {
+    /// Applies `parsed` to `stored`, in array order.
+    pub fn apply(stored: StoredRecords, contact: Contact, parsed: &ParsedChanges) -> Self {
+        let mut batch = Self::new(stored, contact);
+        for (index, change) in parsed.changes.iter().enumerate() {
+            match change
+                .result
+                .clone()
+                .and_then(|change| batch.apply_change(change))
+            {
+                Ok(Outcome::Accepted) => batch.clear_rejection(&change.record_key),
+                Ok(Outcome::Outdated) => {}
+                Err(rejection) => batch.record_rejection(index, change, rejection),
+            }
+        }
+        batch.shop.last_batch = Some(LastBatch {
+            changes_hash: parsed.hash.clone(),
+            rejected_changes: batch.rejected_changes.clone(),
+        });
+        batch.update_topic_versions();
+        batch
+    }
+
+    fn new(stored: StoredRecords, contact: Contact) -> Self {
+        Self {
+            previous_version: stored.shop.version,
+            previous_topic_versions: stored.shop.topic_versions.clone(),
+            received_at: contact.received_at,
+            shop: shop::Model {
+                next_sequence: stored.shop.next_sequence + 1,
+                // Based on time, so that it still grows after the database is restored from a backup.
+                version: contact
+                    .received_at
+                    .timestamp_millis()
+                    .max(stored.shop.version + 1),
+                last_sync_at: Some(contact.received_at),
+                clock_offset_seconds: contact.clock_offset_seconds,
+                pending_change_count: contact.pending_change_count,
+                ..stored.shop
+            },
+            tables: RecordSet::new(stored.tables, |table| table.id.clone()),
+            sessions: RecordSet::new(stored.sessions, |session| session.id.clone()),
+            invoices: RecordSet::new(stored.invoices, |invoice| invoice.id.clone()),
+            invoice_revisions: Vec::new(),
+            activities: RecordSet::new(stored.activities, |activity| activity.id.clone()),
+            inventory_items: RecordSet::new(stored.inventory_items, |item| item.id.clone()),
+            members: RecordSet::default(),
+            member_transactions: RecordSet::default(),
+            daily_reports: RecordSet::new(stored.daily_reports, |report| report.day),
+            rejections: RecordSet::default(),
+            rejected_changes: Vec::new(),
+            alerts: Vec::new(),
+            rejected_record_keys: stored.rejected_record_keys.unwrap_or_default(),
+        }
+    }
+
+    pub fn get_clock(&self) -> ShopClock {
+        ShopClock::new(&self.shop, self.received_at)
+    }
+
+    pub fn edit_daily_report(&mut self, day: NaiveDate) -> &mut daily_report::Model {
+        let shop_id = self.shop.id;
+        self.daily_reports
+            .edit_or_insert(day, || daily_report::Model {
+                shop_id,
+                day,
+                ..Default::default()
+            })
+    }
+
+    pub fn add_alert(
+        &mut self,
+        notification_type: NotificationType,
+        target_ref: String,
+        shop_time: DateTime<Utc>,
+    ) {
+        let occurred_at = self.get_clock().convert_to_server_time(shop_time);
+        self.alerts.push(Alert {
+            notification_type,
+            target_ref,
+            occurred_at,
+        });
+    }
+
+    fn apply_change(&mut self, change: Change) -> Result<Outcome, Rejection> {
+        match change {
+            Change::Invoice(record) => return self.apply_invoice(record),
+            Change::Shop(record) => self.apply_shop(record),
+            Change::Table(record) => self.apply_table(record)?,
+            Change::Activity(record) => self.apply_activity(record)?,
+            Change::InventoryItem(record) => self.apply_inventory_item(record),
+            Change::Member(record) => self.apply_member(record),
+            Change::MemberTransaction(record) => self.apply_member_transaction(record),
+            Change::TableRemoval(removal) => self.remove_table(removal.id.0),
+            Change::InventoryItemRemoval(removal) => self.inventory_items.remove(removal.id.0),
+            Change::MemberRemoval(removal) => self.members.remove(removal.id.0),
+            Change::MemberTransactionRemoval(removal) => {
+                self.member_transactions.remove(removal.id.0)
+            }
+        }
+        Ok(Outcome::Accepted)
+    }
+
+    fn apply_shop(&mut self, record: ShopRecord) {
+        self.shop.name = record.name.0;
+        self.shop.timezone = shop::Timezone(record.timezone);
+        if let Some(start_time) = record.shift_day_start_time {
+            self.shop.shift_day_start_time = start_time.0;
+        }
+    }
+
+    fn apply_inventory_item(&mut self, record: InventoryItemRecord) {
+        let id = record.id.0;
+        let stored = self.inventory_items.get(&id);
+        let was_low = stored.is_some_and(|item| item.is_low);
+        let mut low_alert_day = stored.and_then(|item| item.low_alert_day);
+        let is_low = record.on_hand.0 < record.min_level.0;
+
+        let day = self.get_clock().get_shift_day(record.updated_at.0);
+        if is_low && !was_low && low_alert_day != Some(day) {
+            low_alert_day = Some(day);
+            self.add_alert(
+                NotificationType::LowStock,
+                format!("inventory:{id}"),
+                record.updated_at.0,
+            );
+        }
+        let item = inventory_item::Model {
+            shop_id: self.shop.id,
+            id: id.clone(),
+            name: record.name.0,
+            unit: record.unit.0,
+            on_hand: record.on_hand.0,
+            min_level: record.min_level.0,
+            is_low,
+            low_alert_day,
+            updated_at: record.updated_at.0,
+        };
+        self.inventory_items.save(id, item);
+    }
+
+    fn apply_member(&mut self, record: MemberRecord) {
+        let member = member::Model {
+            shop_id: self.shop.id,
+            id: record.id.0,
+            search_name: normalize_for_search(&record.name.0),
+            name: record.name.0,
+            visits: record.visits.0.into(),
+            spent: record.spent.0,
+            points: record.points.0,
+            last_visit_at: record.last_visit_at.map(|time| time.0),
+        };
+        self.members.save(member.id.clone(), member);
+    }
+
+    fn apply_member_transaction(&mut self, record: MemberTransactionRecord) {
+        let transaction = member_transaction::Model {
+            shop_id: self.shop.id,
+            id: record.id.0,
+            member_id: record.member_id.0,
+            invoice_id: record.invoice_id.map(|id| id.0),
+            amount: record.amount.0,
+            points_delta: record.points_delta.0,
+            at: record.at.0,
+        };
+        self.member_transactions
+            .save(transaction.id.clone(), transaction);
+    }
+
+    fn record_rejection(&mut self, index: usize, change: &ParsedChange, rejection: Rejection) {
+        let Rejection { code, message } = rejection;
+        let row = rejected_change::Model {
+            shop_id: self.shop.id,
+            id: change.record_key.clone(),
+            code,
+            message: message.clone(),
+            payload: change.payload.to_string(),
+            rejected_at: self.received_at,
+        };
+        self.rejected_record_keys.insert(row.id.clone());
+        self.rejections.save(row.id.clone(), row);
+        self.rejected_changes.push(RejectedChange {
+            index,
+            code,
+            message,
+        });
+    }
+
+    fn clear_rejection(&mut self, record_key: &str) {
+        if let Some(record_key) = self.rejected_record_keys.take(record_key) {
+            self.rejections.remove(record_key);
+        }
+    }
+
+    fn update_topic_versions(&mut self) {
+        let topics = &mut self.shop.topic_versions;
+        for (topic_version, has_changes) in [
+            (&mut topics.tables, self.tables.has_changes()),
+            (&mut topics.invoices, self.invoices.has_changes()),
+            (&mut topics.activities, self.activities.has_changes()),
+            (&mut topics.inventory, self.inventory_items.has_changes()),
+            (
+                &mut topics.members,
+                self.members.has_changes() || self.member_transactions.has_changes(),
+            ),
+        ] {
+            if has_changes {
+                *topic_version = self.shop.version;
+            }
+        }
+    }
+}

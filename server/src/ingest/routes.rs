@@ -1,0 +1,188 @@
+use axum::Json;
+use axum::extract::{DefaultBodyLimit, State};
+use chrono::TimeDelta;
+use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, Set};
+use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
+use utoipa::ToSchema;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use super::agent::{AgentKeyHash, build_key_error};
+use super::batch::{Batch, Contact};
+use super::changes::Change;
+use super::events::build_event;
+use super::load::load_records;
+use super::parse::{ParsedChanges, parse_changes};
+use super::save::save_batch;
+use crate::entities::rejected_change::RejectedChange;
+use crate::entities::shop;
+use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::fields::{Count, Timestamp};
+use crate::http::extract::JsonBody;
+use crate::realtime::events::ShopEvent;
+use crate::shops::shop_clock::measure_clock_offset;
+use crate::state::AppState;
+
+const MAX_BATCH_BYTES: usize = 4 * 1024 * 1024;
+const MAX_CHANGE_COUNT: usize = 1000;
+
+pub fn build_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(sync_changes))
+        .layer(DefaultBodyLimit::max(MAX_BATCH_BYTES))
+        .routes(routes!(send_heartbeat))
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct HeartbeatRequest {
+    /// The shop's clock at this attempt.
+    sent_at: Timestamp,
+    pending_change_count: Count,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct HeartbeatResponse {
+    next_sequence: i64,
+}
+
+/// Keeps the shop online. Send one every 30 seconds.
+#[utoipa::path(post, path = "/v1/agent/heartbeat", tag = "agent", security(("agentKey" = [])),
+    request_body = HeartbeatRequest, responses((status = OK, body = HeartbeatResponse)))]
+async fn send_heartbeat(
+    State(state): State<AppState>,
+    key_hash: AgentKeyHash,
+    JsonBody(request): JsonBody<HeartbeatRequest>,
+) -> ApiResult<Json<HeartbeatResponse>> {
+    let contact = build_contact(&state, request.sent_at, request.pending_change_count);
+    let shop = record_contact(&state, &key_hash, contact).await?;
+    Ok(Json(HeartbeatResponse {
+        next_sequence: shop.next_sequence,
+    }))
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct SyncRequest {
+    /// Starts at 1 for each shop.
+    sequence: i64,
+    /// The shop's clock at this attempt.
+    sent_at: Timestamp,
+    /// What remains in the agent's queue after this request.
+    pending_change_count: Count,
+    #[schema(value_type = Vec<Change>, max_items = 1000)]
+    changes: Vec<Box<RawValue>>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct SyncResponse {
+    next_sequence: i64,
+    rejected_changes: Vec<RejectedChange>,
+}
+
+/// Applies one batch of at most 1,000 changes and 4 MiB, exactly once.
+#[utoipa::path(post, path = "/v1/agent/sync", tag = "agent", security(("agentKey" = [])),
+    request_body = SyncRequest, responses((status = OK, body = SyncResponse)))]
+async fn sync_changes(
+    State(state): State<AppState>,
+    key_hash: AgentKeyHash,
+    JsonBody(request): JsonBody<SyncRequest>,
+) -> ApiResult<Json<SyncResponse>> {
+    if request.changes.len() > MAX_CHANGE_COUNT {
+        let message = format!(
+            "changes has {} entries, expected at most {MAX_CHANGE_COUNT}",
+            request.changes.len()
+        );
+        return Err(ApiError::new(ErrorCode::PayloadTooLarge, message));
+    }
+    let contact = build_contact(&state, request.sent_at, request.pending_change_count);
+    let parsed = parse_changes(request.changes);
+    let rejected_changes =
+        apply_once(&state, &key_hash, request.sequence, contact, &parsed).await?;
+    Ok(Json(SyncResponse {
+        next_sequence: request.sequence + 1,
+        rejected_changes,
+    }))
+}
+
+async fn apply_once(
+    state: &AppState,
+    key_hash: &AgentKeyHash,
+    sequence: i64,
+    contact: Contact,
+    parsed: &ParsedChanges,
+) -> ApiResult<Vec<RejectedChange>> {
+    let shop_time = contact.received_at + TimeDelta::seconds(contact.clock_offset_seconds);
+    // Repeats when a concurrent request, usually a retry of this batch, saved first.
+    loop {
+        let stored = load_records(&state.database, &key_hash.0, &parsed.changes, shop_time).await?;
+        let stored = stored.ok_or_else(build_key_error)?;
+        if sequence != stored.shop.next_sequence {
+            let rejected_changes = match_retry(stored.shop, sequence, parsed)?;
+            record_contact(state, key_hash, contact).await?;
+            return Ok(rejected_changes);
+        }
+        let batch = Batch::apply(stored, contact, parsed);
+        if save_batch(state, &batch).await? {
+            state.realtime.publish_event(build_event(&batch));
+            return Ok(batch.rejected_changes);
+        }
+    }
+}
+
+/// Returns the first response's rejections if the request repeats the shop's last batch.
+fn match_retry(
+    shop: shop::Model,
+    sequence: i64,
+    parsed: &ParsedChanges,
+) -> ApiResult<Vec<RejectedChange>> {
+    let next_sequence = shop.next_sequence;
+    match shop.last_batch {
+        Some(last_batch)
+            if sequence == next_sequence - 1 && last_batch.changes_hash == parsed.hash =>
+        {
+            Ok(last_batch.rejected_changes)
+        }
+        _ => Err(ApiError {
+            next_sequence: Some(next_sequence),
+            ..ApiError::new(
+                ErrorCode::SequenceConflict,
+                format!("sequence is {sequence}, expected {next_sequence}"),
+            )
+        }),
+    }
+}
+
+fn build_contact(state: &AppState, sent_at: Timestamp, pending_change_count: Count) -> Contact {
+    let received_at = state.clock.now();
+    Contact {
+        received_at,
+        clock_offset_seconds: measure_clock_offset(sent_at.0, received_at),
+        pending_change_count: pending_change_count.0.into(),
+    }
+}
+
+async fn record_contact(
+    state: &AppState,
+    key_hash: &AgentKeyHash,
+    contact: Contact,
+) -> ApiResult<shop::Model> {
+    let mut shops = shop::Entity::update_many()
+        .set(shop::ActiveModel {
+            last_sync_at: Set(Some(contact.received_at)),
+            clock_offset_seconds: Set(contact.clock_offset_seconds),
+            pending_change_count: Set(contact.pending_change_count),
+            ..Default::default()
+        })
+        .filter(shop::Column::AgentKeyHash.eq(&key_hash.0))
+        .exec_with_returning(&state.database)
+        .await?;
+    let shop = shops.pop().ok_or_else(build_key_error)?;
+    state
+        .realtime
+        .publish_event(ShopEvent::for_summary(shop.id));
+    Ok(shop)
+}

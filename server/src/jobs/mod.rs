@@ -1,0 +1,61 @@
+//! Scheduled work. Every instance runs the schedule, so a job claims its rows with `SKIP LOCKED`
+//! or is idempotent.
+
+pub mod cleanup;
+
+use std::sync::Arc;
+
+use anyhow::Result;
+use tokio::sync::Mutex;
+use tokio_cron_scheduler::{Job, JobScheduler};
+
+use crate::reports;
+use crate::state::AppState;
+
+pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
+    let jobs = [
+        build_job(
+            state,
+            "build_item_reports",
+            "0 */10 * * * *",
+            reports::item_reports::build_stale_reports,
+        )?,
+        build_job(
+            state,
+            "delete_expired_rows",
+            "0 17 * * * *",
+            cleanup::delete_expired_rows,
+        )?,
+    ];
+    let scheduler = JobScheduler::new().await?;
+    for job in jobs {
+        scheduler.add(job).await?;
+    }
+    scheduler.start().await?;
+    Ok(scheduler)
+}
+
+/// A run is skipped while the previous run of the same job is in progress.
+fn build_job<F>(
+    state: &AppState,
+    name: &'static str,
+    schedule: &str,
+    run: fn(AppState) -> F,
+) -> Result<Job>
+where
+    F: Future<Output = Result<()>> + Send + 'static,
+{
+    let state = state.clone();
+    let run_lock = Arc::new(Mutex::new(()));
+    let job = Job::new_async(schedule, move |_, _| {
+        let (state, run_lock) = (state.clone(), run_lock.clone());
+        Box::pin(async move {
+            if let Ok(_guard) = run_lock.try_lock()
+                && let Err(error) = run(state).await
+            {
+                tracing::warn!(job = name, %error, "job failed");
+            }
+        })
+    });
+    Ok(job?)
+}

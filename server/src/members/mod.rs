@@ -1,0 +1,4 @@
+//! Member customers and their transactions.
+
+pub mod routes;
+pub mod search;

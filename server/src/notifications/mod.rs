@@ -1,0 +1,3 @@
+//! Push notifications.
+
+pub mod queue;

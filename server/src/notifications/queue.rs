@@ -1,0 +1,38 @@
+//! Queues one delivery for each alert and device.
+
+use chrono::{DateTime, Utc};
+use serde::Serialize;
+
+use crate::database::Parameters;
+use crate::entities::notification_preference::NotificationType;
+
+#[derive(Serialize)]
+pub struct Alert {
+    pub notification_type: NotificationType,
+    pub target_ref: String,
+    /// In server time. Accounts that gained access later get no push.
+    pub occurred_at: DateTime<Utc>,
+}
+
+/// An INSERT for use inside the caller's statement. `shop_id_sql` is an SQL expression.
+pub fn build_enqueue_sql(
+    parameters: &mut Parameters,
+    shop_id_sql: &str,
+    alerts: &[Alert],
+    now: DateTime<Utc>,
+) -> String {
+    let (alerts, now) = (parameters.bind_json(&alerts), parameters.bind(now));
+    format!(
+        "INSERT INTO push_delivery (session_id, shop_id, notification_type, target_ref, next_attempt_at, created_at)
+         SELECT session.id, access.shop_id, alert.notification_type, alert.target_ref, {now}, {now}
+         FROM jsonb_to_recordset({alerts}) AS alert (notification_type text, target_ref text, occurred_at timestamptz)
+         JOIN shop_access access ON access.shop_id = {shop_id_sql} AND access.created_at <= alert.occurred_at
+         JOIN session ON session.account_id = access.account_id
+         JOIN device_token ON device_token.session_id = session.id
+         WHERE NOT EXISTS (
+             SELECT FROM notification_preference preference
+             WHERE (preference.account_id, preference.shop_id) = (access.account_id, access.shop_id)
+               AND preference.notification_type = alert.notification_type AND NOT preference.enabled
+         )"
+    )
+}

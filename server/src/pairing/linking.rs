@@ -1,0 +1,89 @@
+use sea_orm::sea_query::OnConflict;
+use sea_orm::{
+    ActiveModelTrait, ColumnTrait, EntityTrait, IntoActiveModel, QueryFilter, QuerySelect, Set,
+    TransactionTrait,
+};
+use uuid::Uuid;
+
+use crate::entities::pairing_code;
+use crate::entities::shop_access::{self, Column, Role};
+use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::state::AppState;
+
+/// Uses up `code`, grants owner access and returns the shop's id.
+pub async fn redeem_code(state: &AppState, account_id: Uuid, code: String) -> ApiResult<Uuid> {
+    let now = state.clock.now();
+    let transaction = state.database.begin().await?;
+    // The lock makes a code single-use under concurrency.
+    let pairing = pairing_code::Entity::find()
+        .filter(pairing_code::Column::Code.eq(code))
+        .lock_exclusive()
+        .one(&transaction)
+        .await?;
+    let accesses = shop_access::Entity::find()
+        .filter(Column::AccountId.eq(account_id))
+        .all(&transaction)
+        .await?;
+    let pairing = check_code(pairing, &accesses, now)?;
+    let shop_id = pairing.shop_id;
+
+    let access = shop_access::Model {
+        account_id,
+        shop_id,
+        role: Role::Owner,
+        granted_by: Some(account_id),
+        created_at: now,
+    };
+    // An owner of another shop may already manage this one, and is promoted.
+    shop_access::Entity::insert(access.into_active_model())
+        .on_conflict(
+            OnConflict::columns([Column::AccountId, Column::ShopId])
+                .update_columns([Column::Role, Column::GrantedBy, Column::CreatedAt])
+                .to_owned(),
+        )
+        .exec_without_returning(&transaction)
+        .await?;
+    pairing_code::ActiveModel {
+        used_by: Set(Some(account_id)),
+        ..pairing.into_active_model()
+    }
+    .update(&transaction)
+    .await?;
+    transaction.commit().await?;
+    Ok(shop_id)
+}
+
+fn check_code(
+    pairing: Option<pairing_code::Model>,
+    accesses: &[shop_access::Model],
+    now: chrono::DateTime<chrono::Utc>,
+) -> ApiResult<pairing_code::Model> {
+    let build_unknown_error =
+        || ApiError::new(ErrorCode::PairingCodeUnknown, "code is unknown or was used");
+    if !accesses.is_empty() && accesses.iter().all(|access| access.role == Role::Manager) {
+        return Err(ApiError::new(
+            ErrorCode::OwnerRoleRequired,
+            "an account with only manager access cannot link a shop",
+        ));
+    }
+    let pairing = pairing.ok_or_else(build_unknown_error)?;
+    if accesses
+        .iter()
+        .any(|access| access.shop_id == pairing.shop_id && access.role == Role::Owner)
+    {
+        return Err(ApiError::new(
+            ErrorCode::ShopAlreadyLinked,
+            "the shop is already linked to this account",
+        ));
+    }
+    if pairing.used_by.is_some() {
+        return Err(build_unknown_error());
+    }
+    if pairing.expires_at < now {
+        return Err(ApiError::new(
+            ErrorCode::PairingCodeExpired,
+            format!("code expired at {}", pairing.expires_at),
+        ));
+    }
+    Ok(pairing)
+}

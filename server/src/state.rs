@@ -1,0 +1,23 @@
+use std::sync::Arc;
+
+use sea_orm::DatabaseConnection;
+
+use crate::auth::password::PasswordHasher;
+use crate::auth::session::TokenKeys;
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::rate_limit::RateLimiter;
+use crate::realtime::Realtime;
+
+pub type AppState = Arc<Services>;
+
+/// What routes, sockets and jobs share within one instance.
+pub struct Services {
+    pub config: Config,
+    pub clock: Arc<dyn Clock>,
+    pub database: DatabaseConnection,
+    pub token_keys: TokenKeys,
+    pub password_hasher: PasswordHasher,
+    pub rate_limiter: RateLimiter,
+    pub realtime: Realtime,
+}

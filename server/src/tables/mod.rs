@@ -1,0 +1,5 @@
+//! Tables, rooms and their sessions.
+
+pub mod routes;
+pub mod schemas;
+pub mod time_charge;
