@@ -1,0 +1,8 @@
+//! Tests through the public interfaces, each against a PostgreSQL database of its own.
+//!
+//! DATABASE_URL must name a role that can create databases.
+
+mod auth;
+mod openapi;
+mod pairing;
+mod support;
