@@ -5,7 +5,7 @@ const globals = require('globals');
 const TEST_FILES = ['**/*.test.{js,jsx}', 'dev/testing/**'];
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'server/', 'src/api/schema.d.ts']),
+  globalIgnores(['**/dist/', '**/.expo/', '.local/', 'server/', 'src/api/schema.d.ts']),
   expoConfig,
   { rules: { 'import/named': 'error', 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
   {

@@ -30,6 +30,7 @@ function createSignal(initialValue) {
 /** A phone in memory. Pass the same one to `renderApp` again to restart the app on it. */
 export function createFakeDevice({ language = 'en' } = {}) {
   const push = createFakePushGateway();
+  const links = createSignal(null);
   const device = {
     push,
     // The days that the date picker returns, in order.
@@ -41,6 +42,8 @@ export function createFakeDevice({ language = 'en' } = {}) {
     appState: createSignal(true),
     getDeviceLanguages: () => [language],
     createPushGateway: push.connect,
+    addLinkListener: links.subscribe,
+    openLink: links.set,
     photoLibrary: {
       requestPermission: jest.fn(async () => 'granted'),
       pickPhoto: jest.fn(async () => ({

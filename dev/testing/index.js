@@ -2,4 +2,4 @@ export { createDeferredReply, createErrorReply } from './apiServer';
 export { createFakeDevice } from './fakeDevice';
 export { createAccount, TOKEN } from './fixtures/account';
 export { createShop, createShopId, createShopState, SHOP_ID } from './fixtures/shops';
-export { fillFields, press, renderApp } from './renderApp';
+export { fillFields, press, renderApp, signIn } from './renderApp';

@@ -96,3 +96,9 @@ export async function fillFields(textByLabel) {
     fireEvent.changeText(await screen.findByLabelText(label), text);
   }
 }
+
+/** Submits the Sign in form. */
+export async function signIn(email = createAccount().email) {
+  await fillFields({ 'E-mail': email, Password: 'correct horse' });
+  await press('Sign in');
+}

@@ -8,6 +8,7 @@ export function createPushManager({ services, api, stores, i18n }) {
   const gateway = services.createPushGateway((token, platform) =>
     saveDeviceToken(api, { token, platform, language: i18n.language }),
   );
+  const holdTap = (pendingTap) => store.setState({ pendingTap });
   let deviceToken = null;
   let registrationKey = null;
   let hasRequestedPermission = false;
@@ -52,9 +53,10 @@ export function createPushManager({ services, api, stores, i18n }) {
       if (deviceToken) gateway.unregister(deviceToken).catch(noop);
       deviceToken = null;
     },
-    /** Subscribes to the gateway and returns the functions that unsubscribe. */
+    /** Listens for taps, deep links and new tokens. Returns the functions that unsubscribe. */
     subscribe: () => [
-      gateway.addTapListener((pendingTap) => store.setState({ pendingTap })),
+      gateway.addTapListener(holdTap),
+      services.addLinkListener(holdTap),
       gateway.addTokenListener(registerToken),
     ],
   };

@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { io } from 'socket.io-client';
 import { DatePicker } from './DatePicker';
+import { addLinkListener } from './deepLinks';
 import { appState, network } from './deviceState';
 import { shareFile } from './fileSharing';
 import { photoLibrary } from './photoLibrary';
@@ -28,6 +29,7 @@ export const deviceServices = {
   appState,
   getDeviceLanguages: () => getLocales().map(({ languageCode }) => languageCode),
   createPushGateway,
+  addLinkListener,
   photoLibrary,
   DatePicker,
   openSettings,

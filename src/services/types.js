@@ -12,6 +12,7 @@
  * @property {{subscribe: (listener: (isForeground: boolean) => void) => () => void}} appState
  * @property {() => string[]} getDeviceLanguages
  * @property {(saveToken: PushGateway['register']) => PushGateway} createPushGateway
+ * @property {(listener: (link: Omit<PushTap, 'type'>) => void) => () => void} addLinkListener
  * @property {PhotoLibrary} photoLibrary
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
  * @property {() => Promise<void>} openSettings
