@@ -1,8 +1,10 @@
 //! The QuanLive server. Shop software syncs to it, and the phone app reads from it.
 
 pub mod access;
+pub mod account;
 pub mod activities;
 pub mod auth;
+pub mod blocking;
 pub mod cli;
 pub mod clock;
 pub mod config;
@@ -17,6 +19,7 @@ pub mod jobs;
 pub mod members;
 pub mod notifications;
 pub mod pairing;
+pub mod photos;
 pub mod rate_limit;
 pub mod realtime;
 pub mod reports;

@@ -86,6 +86,10 @@ impl RateLimiter {
         result
     }
 
+    pub fn reset_counter(&self, counter: &Counter) {
+        self.windows.lock().unwrap().remove(counter);
+    }
+
     pub fn remove_ended_windows(&self, now: DateTime<Utc>) {
         self.windows
             .lock()

@@ -12,6 +12,7 @@ use crate::auth::password::PasswordHasher;
 use crate::auth::session::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::photos::storage::PhotoStorage;
 use crate::rate_limit::RateLimiter;
 use crate::realtime::Realtime;
 use crate::state::{AppState, Services};
@@ -41,6 +42,7 @@ impl Server {
         let state = Arc::new(Services {
             token_keys: TokenKeys::new(&config.jwt_secret).context("JWT_SECRET is invalid")?,
             password_hasher: PasswordHasher::default(),
+            photo_storage: PhotoStorage::open(config.upload_directory.clone()).await?,
             rate_limiter: RateLimiter::default(),
             config,
             clock,

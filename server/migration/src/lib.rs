@@ -4,6 +4,7 @@ use sea_orm_migration::prelude::*;
 
 mod m20270110_000001_accounts_and_shops;
 mod m20270110_000002_shop_records;
+mod m20270110_000003_account_services;
 
 pub use sea_orm_migration::MigratorTrait;
 
@@ -14,6 +15,7 @@ impl MigratorTrait for Migrator {
         vec![
             Box::new(m20270110_000001_accounts_and_shops::Migration),
             Box::new(m20270110_000002_shop_records::Migration),
+            Box::new(m20270110_000003_account_services::Migration),
         ]
     }
 }

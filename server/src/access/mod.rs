@@ -1,5 +1,6 @@
 //! Who may see which shop.
 
 mod authorized_shop;
+pub mod ownership;
 
 pub use authorized_shop::{AuthorizedShop, ShopPath, ShopRecordPath};

@@ -33,7 +33,7 @@ const FAILED_SIGN_INS_PER_ADDRESS: Limit = Limit {
     max_count: 100,
     window: TimeDelta::minutes(15),
 };
-const FAILED_SIGN_INS_PER_EMAIL: Limit = Limit {
+pub const FAILED_SIGN_INS_PER_EMAIL: Limit = Limit {
     name: "failed sign-ins for this e-mail",
     max_count: 10,
     window: TimeDelta::minutes(15),

@@ -19,7 +19,10 @@ use utoipa_axum::routes;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
-use crate::{activities, auth, ingest, inventory, members, pairing, reports, sales, shops, tables};
+use crate::{
+    account, activities, auth, ingest, inventory, members, pairing, photos, reports, sales, shops,
+    tables,
+};
 
 /// Routes that take more, such as sync and photo uploads, set their own limit.
 const DEFAULT_BODY_LIMIT_BYTES: usize = 64 * 1024;
@@ -33,6 +36,8 @@ pub fn build_api_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(check_health))
         .merge(auth::routes::build_routes())
+        .merge(account::build_routes())
+        .merge(photos::build_routes())
         .merge(pairing::build_routes())
         .merge(ingest::routes::build_routes())
         .merge(shops::routes::build_routes())

@@ -9,8 +9,8 @@ use anyhow::Result;
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::reports;
 use crate::state::AppState;
+use crate::{photos, reports};
 
 pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
     let jobs = [
@@ -25,6 +25,12 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
             "delete_expired_rows",
             "0 17 * * * *",
             cleanup::delete_expired_rows,
+        )?,
+        build_job(
+            state,
+            "delete_unused_photos",
+            "*/10 * * * * *",
+            photos::storage::delete_unused_photos,
         )?,
     ];
     let scheduler = JobScheduler::new().await?;

@@ -1,10 +1,10 @@
 use sea_orm::sea_query::OnConflict;
 use sea_orm::{
     ActiveModelTrait, ColumnTrait, EntityTrait, IntoActiveModel, QueryFilter, QuerySelect, Set,
-    TransactionTrait,
 };
 use uuid::Uuid;
 
+use crate::access::ownership::begin_access_change;
 use crate::entities::pairing_code;
 use crate::entities::shop_access::{self, Column, Role};
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -13,8 +13,8 @@ use crate::state::AppState;
 /// Uses up `code`, grants owner access and returns the shop's id.
 pub async fn redeem_code(state: &AppState, account_id: Uuid, code: String) -> ApiResult<Uuid> {
     let now = state.clock.now();
-    let transaction = state.database.begin().await?;
-    // The lock makes a code single-use under concurrency.
+    let transaction = begin_access_change(&state.database).await?;
+    // The row lock keeps the agent from replacing the code while it is being redeemed.
     let pairing = pairing_code::Entity::find()
         .filter(pairing_code::Column::Code.eq(code))
         .lock_exclusive()

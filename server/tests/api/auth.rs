@@ -18,16 +18,6 @@ async fn try_register(server: &TestServer, overrides: Value) -> Response {
         .await
 }
 
-async fn try_sign_in(server: &TestServer, email: &str, password: &str) -> Response {
-    server
-        .anonymous
-        .post(
-            "/v1/auth/sign-in",
-            json!({"email": email, "password": password}),
-        )
-        .await
-}
-
 /// Signs in to an unknown account through a proxy that reports `forwarded_for`.
 async fn fail_sign_in_from(server: &TestServer, forwarded_for: &str, index: usize) -> Response {
     let body = json!({"email": format!("unknown{index}@example.com"), "password": PASSWORD});
@@ -51,7 +41,8 @@ async fn registration_signs_the_account_in() {
 async fn email_is_trimmed_and_case_insensitive() {
     let server = TestServer::start().await;
     server.register_email(" Lan.Anh@Example.com ").await;
-    let body = try_sign_in(&server, "LAN.ANH@example.COM", PASSWORD)
+    let body = server
+        .try_sign_in("LAN.ANH@example.COM", PASSWORD)
         .await
         .expect_success();
     assert_eq!(body["account"]["email"], EMAIL);
@@ -87,7 +78,8 @@ async fn password_matches_however_its_accents_are_composed() {
         .await
         .expect_success();
     assert_eq!(
-        try_sign_in(&server, EMAIL, "ca\u{300} phe\u{302} su\u{31b}\u{303}a")
+        server
+            .try_sign_in(EMAIL, "ca\u{300} phe\u{302} su\u{31b}\u{303}a")
             .await
             .status,
         200
@@ -98,10 +90,11 @@ async fn password_matches_however_its_accents_are_composed() {
 async fn wrong_password_and_unknown_email_get_the_same_error() {
     let server = TestServer::start().await;
     server.register_email(EMAIL).await;
-    let wrong_password = try_sign_in(&server, EMAIL, "incorrect").await;
+    let wrong_password = server.try_sign_in(EMAIL, "incorrect").await;
     wrong_password.assert_error(401, "invalid_credentials");
     assert_eq!(
-        try_sign_in(&server, "unknown@example.com", PASSWORD)
+        server
+            .try_sign_in("unknown@example.com", PASSWORD)
             .await
             .body,
         wrong_password.body
@@ -113,10 +106,10 @@ async fn ten_failed_sign_ins_block_the_email_until_the_window_ends() {
     let server = TestServer::start().await;
     server.register_email(EMAIL).await;
     for _ in 0..10 {
-        try_sign_in(&server, EMAIL, "incorrect").await;
+        server.try_sign_in(EMAIL, "incorrect").await;
     }
 
-    let refusal = try_sign_in(&server, EMAIL, PASSWORD).await;
+    let refusal = server.try_sign_in(EMAIL, PASSWORD).await;
     refusal.assert_error(429, "rate_limited");
     server.clock.advance(TimeDelta::seconds(
         refusal.headers["retry-after"]
@@ -125,7 +118,7 @@ async fn ten_failed_sign_ins_block_the_email_until_the_window_ends() {
             .parse()
             .unwrap(),
     ));
-    assert_eq!(try_sign_in(&server, EMAIL, PASSWORD).await.status, 200);
+    assert_eq!(server.try_sign_in(EMAIL, PASSWORD).await.status, 200);
 }
 
 #[tokio::test]
@@ -133,7 +126,7 @@ async fn successful_sign_ins_do_not_count_against_the_limit() {
     let server = TestServer::start().await;
     server.register_email(EMAIL).await;
     for _ in 0..11 {
-        assert_eq!(try_sign_in(&server, EMAIL, PASSWORD).await.status, 200);
+        assert_eq!(server.try_sign_in(EMAIL, PASSWORD).await.status, 200);
     }
 }
 

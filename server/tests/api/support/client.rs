@@ -51,6 +51,18 @@ impl Client {
     pub async fn post(&self, path: &str, body: Value) -> Response {
         send_request(self.build_request(Method::POST, path).json(&body)).await
     }
+
+    pub async fn put(&self, path: &str, body: Value) -> Response {
+        send_request(self.build_request(Method::PUT, path).json(&body)).await
+    }
+
+    pub async fn patch(&self, path: &str, body: Value) -> Response {
+        send_request(self.build_request(Method::PATCH, path).json(&body)).await
+    }
+
+    pub async fn delete(&self, path: &str) -> Response {
+        send_request(self.build_request(Method::DELETE, path)).await
+    }
 }
 
 pub async fn send_request(request: RequestBuilder) -> Response {

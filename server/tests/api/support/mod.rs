@@ -1,6 +1,7 @@
 pub mod changes;
 pub mod client;
 pub mod database;
+pub mod photos;
 pub mod server;
 pub mod shop;
 pub mod socket;

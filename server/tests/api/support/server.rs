@@ -11,7 +11,7 @@ use tempfile::TempDir;
 use tokio::task::JoinSet;
 use uuid::Uuid;
 
-use super::client::Client;
+use super::client::{Client, Response};
 use super::database::TestDatabase;
 
 /// Noon on a Monday in Vietnam. The clock stands still until a test moves it.
@@ -115,6 +115,11 @@ impl TestServer {
             json!({"email": email, "password": PASSWORD}),
         )
         .await
+    }
+
+    pub async fn try_sign_in(&self, email: &str, password: &str) -> Response {
+        let body = json!({"email": email, "password": password});
+        self.anonymous.post("/v1/auth/sign-in", body).await
     }
 
     async fn start_session(&self, path: &str, body: serde_json::Value) -> Client {
