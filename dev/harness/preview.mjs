@@ -17,7 +17,7 @@ export async function exportPreview(name) {
   if (process.env.PREVIEW_DIRECTORY) return path.resolve(process.env.PREVIEW_DIRECTORY);
 
   const outputDirectory = path.join(LOCAL_DIRECTORY, name, 'preview');
-  await runExpo(['export', 'dev', '--platform=web', `--output-dir=${outputDirectory}`], {
+  await runExpo('dev', ['export', '--platform=web', `--output-dir=${outputDirectory}`], {
     EXPO_PUBLIC_API_URL: `http://${API_HOST}`,
     EXPO_PUBLIC_PUSH_RELAY_URL: `ws://${PUSH_RELAY_HOST}`,
     EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.com/privacy',
@@ -25,9 +25,10 @@ export async function exportPreview(name) {
   return outputDirectory;
 }
 
-export function runExpo(expoArguments, environment, options) {
+/** `projectDirectory` is "dev" for the dev entry and "." for the release. */
+export function runExpo(projectDirectory, expoArguments, environment, options) {
   return execa('expo', expoArguments, {
-    cwd: REPOSITORY_DIRECTORY,
+    cwd: path.join(REPOSITORY_DIRECTORY, projectDirectory),
     preferLocal: true,
     stdio: ['ignore', 'inherit', 'inherit'],
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },

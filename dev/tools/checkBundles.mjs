@@ -33,6 +33,7 @@ await runScript(async () => {
   // The Hermes compiler has no build for Linux on Arm.
   const canCompileBytecode = process.platform !== 'linux' || process.arch === 'x64';
   await runExpo(
+    '.',
     [
       'export',
       ...PLATFORMS.map((platform) => `--platform=${platform}`),

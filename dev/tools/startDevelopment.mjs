@@ -132,7 +132,8 @@ await runScript(async (addCleanup) => {
   addCleanup(backend.stop);
 
   const expo = runExpo(
-    ['start', 'dev', `--port=${expoPort}`, ...(flags.localhost ? ['--localhost'] : [])],
+    'dev',
+    ['start', `--port=${expoPort}`, ...(flags.localhost ? ['--localhost'] : [])],
     {
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_PUSH_RELAY_URL: `ws://${publicHost}:${pushRelayPort}`,
