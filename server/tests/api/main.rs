@@ -3,9 +3,31 @@
 //! DATABASE_URL must name a role that can create databases.
 
 mod account;
+mod activities;
 mod auth;
+mod cleanup;
+mod command_line;
+mod cors;
+mod database_outage;
+mod inventory;
+mod invoice_revisions;
+mod malformed_requests;
+mod members;
 mod openapi;
+mod overload;
 mod pairing;
 mod photo_conversion;
 mod photos;
+mod properties;
+mod realtime;
+mod rejected_changes;
+mod reports;
+mod sales;
+mod server_process;
+mod several_instances;
+mod shift_summary;
+mod shop_summary;
+mod staff_summary;
 mod support;
+mod sync;
+mod tables;

@@ -2,6 +2,8 @@ pub mod changes;
 pub mod client;
 pub mod database;
 pub mod photos;
+pub mod process;
+pub mod proxy;
 pub mod server;
 pub mod shop;
 pub mod socket;

@@ -52,7 +52,8 @@ impl TestSocket {
                 .as_str()
                 .unwrap()
                 .to_owned()),
-            None => Ok(socket),
+            None if reply.starts_with(CONNECT) => Ok(socket),
+            None => Err(reply),
         }
     }
 
@@ -93,9 +94,6 @@ impl TestSocket {
                     self.events.push(serde_json::from_str(json).unwrap());
                     return self.events.last().cloned();
                 }
-                if packet == PING {
-                    self.stream.send(Message::text(PONG)).await.ok()?;
-                }
             }
         };
         tokio::time::timeout(WAIT_TIMEOUT, reading)
@@ -103,10 +101,16 @@ impl TestSocket {
             .expect("an event or a close arrives in time")
     }
 
+    /// Answers pings and returns the next other packet, or `None` once the socket is closed.
     async fn read_packet(&mut self) -> Option<String> {
-        match self.stream.next().await? {
-            Ok(Message::Text(text)) => Some(text.to_string()),
-            _ => None,
+        loop {
+            match self.stream.next().await? {
+                Ok(Message::Text(text)) if text == PING => {
+                    self.stream.send(Message::text(PONG)).await.ok()?
+                }
+                Ok(Message::Text(text)) => return Some(text.to_string()),
+                _ => return None,
+            }
         }
     }
 }

@@ -1,0 +1,281 @@
+use chrono::{Days, NaiveDate};
+use quanlive_server::entities::daily_item_report;
+use quanlive_server::reports::item_reports::build_stale_reports;
+use quanlive_server::shops::provisioning::set_reporting;
+use sea_orm::EntityTrait;
+use serde_json::{Value, json};
+
+use crate::support::changes::*;
+use crate::support::shop::start_shop;
+use crate::support::{assert_fields, collect_field};
+
+const MONDAY_REPORT: &str = "reports?from=2027-01-11&to=2027-01-11";
+
+fn build_invoice_on(id: &str, total: i64, day: impl std::fmt::Display, overrides: Value) -> Value {
+    build_invoice(
+        id,
+        total,
+        merge_fields(
+            json!({"createdAt": format!("{day}T12:00:00+07:00")}),
+            overrides,
+        ),
+    )
+}
+
+fn build_line(name: &str, qty: i64, unit_price: i64) -> Value {
+    json!({"itemName": name, "qty": qty, "unitPrice": unit_price})
+}
+
+#[tokio::test]
+async fn report_is_locked_without_reporting() {
+    let (server, shop) = start_shop().await;
+    set_reporting(&server.state.database, shop.id, false)
+        .await
+        .unwrap();
+    shop.try_read(MONDAY_REPORT)
+        .await
+        .assert_error(403, "reporting_disabled");
+}
+
+#[tokio::test]
+async fn history_from_a_locked_period_appears_once_reporting_is_on() {
+    let (server, shop) = start_shop().await;
+    set_reporting(&server.state.database, shop.id, false)
+        .await
+        .unwrap();
+    shop.sync(&[build_invoice("I1", 1000, json!({}))]).await;
+    set_reporting(&server.state.database, shop.id, true)
+        .await
+        .unwrap();
+    assert_eq!(shop.read(MONDAY_REPORT).await["revenue"], 1000);
+}
+
+#[tokio::test]
+async fn later_deletion_corrects_the_day_of_the_sale() {
+    let (server, shop) = start_shop().await;
+    shop.sync(&[
+        build_invoice("I1", 100_000, json!({})),
+        build_invoice("I2", 60_000, json!({})),
+    ])
+    .await;
+    shop.read(MONDAY_REPORT).await;
+    server.clock.set_time("2027-01-13T12:00:00+07:00");
+    shop.sync(&[build_invoice(
+        "I2",
+        60_000,
+        json!({"revision": 2, "status": "deleted"}),
+    )])
+    .await;
+
+    let top_items = json!([{"name": "Cà phê", "qty": 1.0, "amount": 100_000}]);
+    assert_fields(
+        &shop.read(MONDAY_REPORT).await,
+        json!({"revenue": 100_000, "invoiceCount": 1, "topItems": top_items}),
+    );
+}
+
+#[tokio::test]
+async fn range_of_366_days_adds_up_past_32_bits() {
+    let (_server, shop) = start_shop().await;
+    let first_day = NaiveDate::from_ymd_opt(2024, 1, 1).unwrap();
+    let build_day = |index| {
+        build_invoice_on(
+            &format!("I{index}"),
+            20_000_000,
+            first_day + Days::new(index),
+            json!({}),
+        )
+    };
+    shop.sync(&(0..366).map(build_day).collect::<Vec<_>>())
+        .await;
+    assert_eq!(
+        shop.read("reports?from=2024-01-01&to=2024-12-31").await["revenue"],
+        7_320_000_000_i64
+    );
+}
+
+#[tokio::test]
+async fn reversed_range_and_range_of_367_days_are_refused() {
+    let (_server, shop) = start_shop().await;
+    for query in [
+        "from=2024-01-01&to=2025-01-01",
+        "from=2027-01-11&to=2027-01-10",
+    ] {
+        shop.try_read(&format!("reports?{query}"))
+            .await
+            .assert_error(400, "invalid_date_range");
+    }
+}
+
+#[tokio::test]
+async fn days_without_sales_are_listed_as_zero() {
+    let (_server, shop) = start_shop().await;
+    shop.sync(&[build_invoice_on("I1", 1000, "2027-01-10", json!({}))])
+        .await;
+    let report = shop.read("reports?from=2027-01-09&to=2027-01-11").await;
+    assert_eq!(
+        collect_field(&report["days"], "revenue"),
+        json!([0, 1000, 0])
+    );
+}
+
+#[tokio::test]
+async fn previous_period_has_the_same_length_and_ends_the_day_before() {
+    let (_server, shop) = start_shop().await;
+    let days = [
+        ("2027-01-07", 1),
+        ("2027-01-08", 2),
+        ("2027-01-09", 4),
+        ("2027-01-10", 8),
+    ];
+    shop.sync(&days.map(|(day, total)| build_invoice_on(day, total, day, json!({}))))
+        .await;
+    assert_fields(
+        &shop.read("reports?from=2027-01-10&to=2027-01-11").await,
+        json!({"revenue": 8, "previousRevenue": 6}),
+    );
+}
+
+#[tokio::test]
+async fn item_outside_every_daily_top_ten_can_lead_the_range() {
+    let (_server, shop) = start_shop().await;
+    for day in ["2027-01-10", "2027-01-11"] {
+        let mut lines: Vec<_> = (0..10)
+            .map(|index| build_line(&format!("{day} {index}"), 1, 3000))
+            .collect();
+        lines.push(build_line("Trà đá", 1, 2000));
+        shop.sync(&[build_invoice_on(day, 32_000, day, json!({"lines": lines}))])
+            .await;
+    }
+    let report = shop.read("reports?from=2027-01-10&to=2027-01-11").await;
+    assert_eq!(
+        report["topItems"][0],
+        json!({"name": "Trà đá", "qty": 2.0, "amount": 4000})
+    );
+}
+
+#[tokio::test]
+async fn top_items_are_net_of_refunds_and_without_adjustments() {
+    let (_server, shop) = start_shop().await;
+    let fee = merge_fields(
+        build_line("Phí phục vụ", 1, 9000),
+        json!({"isAdjustment": true}),
+    );
+    shop.sync(&[
+        build_invoice(
+            "I1",
+            14_000,
+            json!({"lines": [build_line("Bia", 5, 1000), fee]}),
+        ),
+        build_invoice("I2", -1000, json!({"lines": [build_line("Bia", -1, 1000)]})),
+        build_invoice("I3", -1000, json!({"lines": [build_line("Bia", 1, -1000)]})),
+    ])
+    .await;
+    assert_eq!(
+        shop.read(MONDAY_REPORT).await["topItems"],
+        json!([{"name": "Bia", "qty": 3.0, "amount": 3000}])
+    );
+}
+
+#[tokio::test]
+async fn cancelled_amount_sums_item_cancellations_only() {
+    let (_server, shop) = start_shop().await;
+    shop.sync(&[
+        build_item_cancel("A1", 25_000, json!({})),
+        build_item_cancel("A2", 45_000, json!({})),
+        build_invoice("I1", 100_000, json!({"status": "deleted"})),
+    ])
+    .await;
+    assert_eq!(shop.read(MONDAY_REPORT).await["cancelledAmount"], 70_000);
+}
+
+#[tokio::test]
+async fn job_on_two_instances_builds_the_item_reports_of_a_locked_shop() {
+    let (server, shop) = start_shop().await;
+    let peer = server.start_peer(&[]).await;
+    set_reporting(&server.state.database, shop.id, false)
+        .await
+        .unwrap();
+    shop.sync(&[build_invoice("I1", 1000, json!({}))]).await;
+    tokio::try_join!(
+        build_stale_reports(server.state.clone()),
+        build_stale_reports(peer.state.clone())
+    )
+    .unwrap();
+
+    let rows = daily_item_report::Entity::find()
+        .all(&server.state.database)
+        .await
+        .unwrap();
+    assert_eq!(
+        rows.into_iter().map(|row| row.amounts).collect::<Vec<_>>(),
+        [[1000]]
+    );
+}
+
+#[tokio::test]
+async fn chain_report_ranks_shops_and_adds_their_days() {
+    let (server, first_shop) = start_shop().await;
+    let second_shop = server.create_linked_shop(&first_shop.owner).await;
+    first_shop
+        .sync(&[build_invoice("I1", 1000, json!({}))])
+        .await;
+    second_shop
+        .sync(&[
+            build_invoice("I1", 3000, json!({})),
+            build_invoice_on("I2", 500, "2027-01-10", json!({})),
+        ])
+        .await;
+
+    let report = first_shop
+        .owner
+        .get("/v1/reports/chain?from=2027-01-11&to=2027-01-11")
+        .await
+        .expect_success();
+    assert_eq!(
+        collect_field(&report["shops"], "id"),
+        json!([second_shop.id, first_shop.id])
+    );
+    assert_eq!(
+        collect_field(&report["shops"], "previousRevenue"),
+        json!([500, 0])
+    );
+    assert_eq!(
+        report["days"],
+        json!([{"day": "2027-01-11", "revenue": 4000, "invoiceCount": 2}])
+    );
+}
+
+#[tokio::test]
+async fn chain_report_names_a_locked_shop_and_leaves_out_its_figures() {
+    let (server, shop) = start_shop().await;
+    shop.sync(&[build_invoice("I1", 1000, json!({}))]).await;
+    set_reporting(&server.state.database, shop.id, false)
+        .await
+        .unwrap();
+
+    let report = shop
+        .owner
+        .get("/v1/reports/chain?from=2027-01-11&to=2027-01-11")
+        .await
+        .expect_success();
+    assert_fields(
+        &report,
+        json!({"revenue": 0, "shops": [], "excludedShops": [{"id": shop.id, "name": "Mộc Coffee"}]}),
+    );
+}
+
+#[tokio::test]
+async fn chain_report_leaves_out_shops_of_other_accounts() {
+    let (server, shop) = start_shop().await;
+    shop.sync(&[build_invoice("I1", 1000, json!({}))]).await;
+    let report = server
+        .register_account()
+        .await
+        .get("/v1/reports/chain?from=2027-01-11&to=2027-01-11")
+        .await;
+    assert_fields(
+        &report.expect_success(),
+        json!({"revenue": 0, "shops": [], "excludedShops": []}),
+    );
+}
