@@ -31,7 +31,10 @@ function useQueryOptions(resource, { isEnabled = true, keepsPreviousData = false
   };
 }
 
-/** Refetches, throttled, when the shop reports a newer version or `refreshInSeconds` has passed. */
+/**
+ * Refetches, throttled, when the shop reports a newer version or `refreshInSeconds` has passed.
+ * Returns whether the data is current: loaded, not being refetched and not behind the shop.
+ */
 function useAutomaticRefetch(resource, query, data, isEnabled) {
   const { shopId, topics = [], minRefetchIntervalMs = MIN_REFETCH_INTERVAL_MS } = resource;
   const { dataUpdatedAt, errorUpdatedAt, isFetching, refetch } = query;
@@ -77,12 +80,14 @@ function useAutomaticRefetch(resource, query, data, isEnabled) {
     const timer = setTimeout(() => refetch({ cancelRefetch: false }), dueAt - Date.now());
     return () => clearTimeout(timer);
   }, [intervalMs, isIdle, refetch, refreshInSeconds, settledAt]);
+
+  return isIdle && query.isSuccess && !isBehind;
 }
 
 function useResourceState(resource, query, data, isEnabled) {
   const { session } = useRuntime();
   const status = useConnectionStatus();
-  useAutomaticRefetch(resource, query, data, isEnabled);
+  const isCurrent = useAutomaticRefetch(resource, query, data, isEnabled);
   const refreshState = useRefresh(() =>
     Promise.all([query.refetch(), isDisconnected(status) && session.reconnect()]),
   );
@@ -91,6 +96,7 @@ function useResourceState(resource, query, data, isEnabled) {
     shopId: resource.shopId,
     data,
     error: query.isFetching ? null : query.error,
+    isCurrent,
     isPreviousData: query.isPlaceholderData,
     updatedAt: query.dataUpdatedAt || null,
   };
@@ -161,9 +167,11 @@ export function usePagedResource(resource, options = {}) {
     items,
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
-    loadMore: () => {
-      const canLoad = queryOptions.enabled && query.hasNextPage && !query.isFetchingNextPage;
-      if (canLoad) query.fetchNextPage();
+    loadMore: async () => {
+      if (!queryOptions.enabled || !query.hasNextPage) return;
+      // A page request would cancel a running refetch and leave the earlier pages outdated.
+      if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+      query.fetchNextPage({ cancelRefetch: false });
     },
   };
 }
