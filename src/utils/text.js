@@ -17,3 +17,10 @@ export function getInitials(name) {
     .map(([firstCharacter]) => firstCharacter.toUpperCase())
     .join('');
 }
+
+/** Returns a key that sorts names in natural order: "T2" before "T10", whatever their accents. */
+export const getNaturalSortKey = (name) =>
+  normalizeSearchText(name).replace(/\d+/g, (digits) => digits.padStart(16, '0'));
+
+/** Joins the parts that are present with a middle dot. */
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

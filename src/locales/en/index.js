@@ -10,6 +10,15 @@ import profile from './profile.json';
 import photo from './photo.json';
 import notifications from './notifications.json';
 import team from './team.json';
+import shop from './shop.json';
+import tables from './tables.json';
+import sales from './sales.json';
+import invoice from './invoice.json';
+import activities from './activities.json';
+import shift from './shift.json';
+import inventory from './inventory.json';
+import members from './members.json';
+import reports from './reports.json';
 
 export default {
   team,
@@ -24,4 +33,13 @@ export default {
   connection,
   status,
   common,
+  shop,
+  tables,
+  sales,
+  invoice,
+  activities,
+  shift,
+  inventory,
+  members,
+  reports,
 };

@@ -1,0 +1,4 @@
+import { createShopResource } from './resources';
+
+export const getInventoryResource = (shopId) =>
+  createShopResource(shopId, ['inventory'], { topics: ['inventory'] });

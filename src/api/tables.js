@@ -1,0 +1,10 @@
+import { createShopResource } from './resources';
+
+export const getTablesResource = (shopId) =>
+  createShopResource(shopId, ['tables'], { topics: ['tables'] });
+
+/** Describes the session `sessionId`, or without one the current session of `tableId`. */
+export function getTableDetailResource(shopId, { tableId, sessionId }) {
+  const segments = sessionId ? ['sessions', sessionId] : ['tables', tableId];
+  return createShopResource(shopId, segments, { topics: ['tables', 'invoices'] });
+}

@@ -1,0 +1,96 @@
+import max from 'lodash/max';
+import { useTranslation } from 'react-i18next';
+import { getChainReportResource } from '../../../api/reports';
+import { Callout, Header, Screen, StaleTheme } from '../../../components';
+import { useConnectionStatus, useResource, useShopsStore } from '../../../hooks';
+import { isDisconnected } from '../../../stores/connectionStore';
+import { selectShops } from '../../../stores/shopsStore';
+import { ResourceScroll } from '../../shop/ResourceBody';
+import { describeGaps } from '../describeGaps';
+import { getEmptyState } from '../getEmptyState';
+import { LockedNotice } from '../LockedNotice';
+import { RangePicker, useDayRange } from '../RangePicker';
+import { createChainReportFile } from '../reportCsv';
+import { ReportSkeleton, ReportSummary } from '../ReportSummary';
+import { ShopRanking } from './ShopRanking';
+import useStyles from './styles';
+
+function UnlockedReport({ today, gapWarning, navigation }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const dayRange = useDayRange(today);
+  const resource = useResource(getChainReportResource(dayRange.range));
+  const report = resource.data;
+  const excludedNames = report?.excludedShops.map(({ name }) => name).join(', ');
+  const exclusionWarning = excludedNames && t('reports.chain.excluded', { names: excludedNames });
+  const warnings = [exclusionWarning, gapWarning];
+
+  const openShop = (shopId) =>
+    navigation.push('Shop', {
+      shopId,
+      screen: 'Reports',
+      params: { selection: dayRange.selection },
+    });
+
+  return (
+    <>
+      <RangePicker dayRange={dayRange} />
+      <ResourceScroll
+        resource={resource}
+        skeleton={<ReportSkeleton />}
+        empty={getEmptyState(t, report, dayRange)}
+        header={
+          <>
+            {exclusionWarning ? (
+              <Callout
+                tone="neutral"
+                icon="lock-closed-outline"
+                message={exclusionWarning}
+                style={styles.warning}
+              />
+            ) : null}
+            {report && gapWarning ? <Callout message={gapWarning} style={styles.warning} /> : null}
+          </>
+        }
+      >
+        {() => (
+          <ReportSummary
+            report={report}
+            createFile={() => createChainReportFile(t, { report, warnings })}
+          >
+            <ShopRanking report={report} onOpenShop={openShop} />
+          </ReportSummary>
+        )}
+      </ResourceScroll>
+    </>
+  );
+}
+
+export function ChainReport({ navigation }) {
+  const { t } = useTranslation();
+  const isStale = isDisconnected(useConnectionStatus());
+  const { shopCount, ...chain } = useShopsStore((state) => {
+    const shops = selectShops(state).filter(({ reportingEnabled }) => reportingEnabled);
+    return {
+      shopCount: shops.length,
+      // Shops can be on different shift days; the latest one leaves no sale out.
+      today: max(shops.map(({ shiftDay }) => shiftDay)),
+      gapWarning: describeGaps(t, shops),
+    };
+  });
+  return (
+    <StaleTheme isStale={isStale}>
+      <Screen>
+        <Header
+          title={t('chain.report')}
+          subtitle={shopCount > 0 && t('common.shopCount', { count: shopCount })}
+        />
+        {shopCount > 0 ? (
+          <UnlockedReport {...chain} navigation={navigation} />
+        ) : (
+          <LockedNotice message={t('reports.chain.locked')} />
+        )}
+      </Screen>
+    </StaleTheme>
+  );
+}

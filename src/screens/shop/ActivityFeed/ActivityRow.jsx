@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import truncate from 'lodash/truncate';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components';
+import { useFormat } from '../../../hooks';
+import { joinDetails } from '../../../utils/text';
+import { ACTIVITY_LOOKS } from '../looks';
+import { useTimezone } from '../useTimezone';
+import { getActivityRoute } from './getActivityRoute';
+
+const NOTE_TRUNCATION = { length: 120, omission: '…' };
+
+export const ActivityRow = memo(function ActivityRow({ shopId, activity }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatSignedMoney, formatTime } = useFormat();
+  const navigation = useNavigation();
+  const timezone = useTimezone(shopId);
+  const { type, targetLabel, note, staffName, amount } = activity;
+  const route = getActivityRoute(shopId, activity);
+  const formatAmount = type === 'invoice_edit' ? formatSignedMoney : formatMoney;
+  // The note of a cancellation names the item. Other notes are on the screen that the row opens.
+  const itemName = type === 'item_cancel' && truncate(note, NOTE_TRUNCATION);
+  return (
+    <ListRow
+      {...ACTIVITY_LOOKS[type]}
+      title={t(`activities.types.${type}`)}
+      subtitle={joinDetails(targetLabel, itemName, staffName)}
+      value={amount !== null && formatAmount(amount)}
+      detail={formatTime(activity.occurredAt, timezone)}
+      onPress={route ? () => navigation.push(...route) : undefined}
+    />
+  );
+});

@@ -1,0 +1,5 @@
+import { createStyles } from '../../../theme';
+
+export default createStyles(({ spacing }) => ({
+  note: { paddingHorizontal: spacing.lg },
+}));

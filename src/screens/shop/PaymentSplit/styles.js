@@ -1,0 +1,6 @@
+import { createStyles } from '../../../theme';
+
+export default createStyles(({ spacing }) => ({
+  split: { gap: spacing.sm },
+  bar: { marginBottom: spacing.xs },
+}));

@@ -1,0 +1,2 @@
+export { ResourceList } from './ResourceList';
+export { ResourceScroll } from './ResourceScroll';

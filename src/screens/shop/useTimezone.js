@@ -1,0 +1,3 @@
+import { useShop } from '../../hooks';
+
+export const useTimezone = (shopId) => useShop(shopId, ({ timezone }) => timezone);
