@@ -12,6 +12,7 @@ use crate::auth::password::PasswordHasher;
 use crate::auth::session::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::mail::smtp::SmtpSender;
 use crate::photos::storage::PhotoStorage;
 use crate::rate_limit::RateLimiter;
 use crate::realtime::Realtime;
@@ -43,6 +44,7 @@ impl Server {
             token_keys: TokenKeys::new(&config.jwt_secret).context("JWT_SECRET is invalid")?,
             password_hasher: PasswordHasher::default(),
             photo_storage: PhotoStorage::open(config.upload_directory.clone()).await?,
+            smtp_sender: SmtpSender::new(&config)?,
             rate_limiter: RateLimiter::default(),
             config,
             clock,

@@ -6,6 +6,7 @@ use crate::auth::password::PasswordHasher;
 use crate::auth::session::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::mail::smtp::SmtpSender;
 use crate::photos::storage::PhotoStorage;
 use crate::rate_limit::RateLimiter;
 use crate::realtime::Realtime;
@@ -20,6 +21,7 @@ pub struct Services {
     pub token_keys: TokenKeys,
     pub password_hasher: PasswordHasher,
     pub photo_storage: PhotoStorage,
+    pub smtp_sender: SmtpSender,
     pub rate_limiter: RateLimiter,
     pub realtime: Realtime,
 }

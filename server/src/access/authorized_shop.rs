@@ -7,7 +7,6 @@ use utoipa::IntoParams;
 use uuid::Uuid;
 
 use crate::auth::session::Session;
-use crate::entities::shop_access::Role;
 use crate::entities::{shop, shop_access};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::fields::Name;
@@ -46,10 +45,9 @@ impl FromRequestParts<AppState> for AuthorizedShop {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let build_error = || ApiError::new(ErrorCode::ShopNotFound, "shop not found");
         let session = Session::from_request_parts(parts, state).await?;
         let Path(path) = Path::<ShopPath>::from_request_parts(parts, state).await?;
-        let shop_id: Uuid = path.shop_id.parse().map_err(|_| build_error())?;
+        let shop_id: Uuid = path.shop_id.parse().map_err(|_| build_shop_error())?;
         let row = shop_access::Entity::find_by_id((session.account_id, shop_id))
             .find_also_related(shop::Entity)
             .one(&state.database)
@@ -60,7 +58,7 @@ impl FromRequestParts<AppState> for AuthorizedShop {
                 access,
                 now: state.clock.now(),
             }),
-            _ => Err(build_error()),
+            _ => Err(build_shop_error()),
         }
     }
 }
@@ -74,16 +72,6 @@ impl AuthorizedShop {
         self.get_clock().get_current_shift_day()
     }
 
-    pub fn require_owner(&self) -> ApiResult<()> {
-        match self.access.role {
-            Role::Owner => Ok(()),
-            Role::Manager => Err(ApiError::new(
-                ErrorCode::OwnerRoleRequired,
-                "the role is manager, expected owner",
-            )),
-        }
-    }
-
     pub fn require_reporting(&self) -> ApiResult<()> {
         if self.shop.reporting_enabled {
             Ok(())
@@ -94,4 +82,9 @@ impl AuthorizedShop {
             ))
         }
     }
+}
+
+/// The same for a shop without access as for one that does not exist.
+pub fn build_shop_error() -> ApiError {
+    ApiError::new(ErrorCode::ShopNotFound, "shop not found")
 }

@@ -1,9 +1,12 @@
 //! The rules that every change of access follows.
 
+use std::collections::BTreeSet;
+
 use sea_orm::{ConnectionTrait, DatabaseConnection, DatabaseTransaction, DbErr, TransactionTrait};
 use uuid::Uuid;
 
 use crate::database::build_statement;
+use crate::entities::shop_access::{self, Role};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
 const ACCESS_LOCK_KEY: i64 = 0x4143_4345_5353;
@@ -24,6 +27,35 @@ pub async fn begin_access_change(
     );
     transaction.execute_unprepared(&sql).await?;
     Ok(transaction)
+}
+
+fn build_role_error() -> ApiError {
+    ApiError::new(
+        ErrorCode::OwnerRoleRequired,
+        "this request needs the owner role",
+    )
+}
+
+pub fn require_owner(role: Role) -> ApiResult<()> {
+    match role {
+        Role::Owner => Ok(()),
+        Role::Manager => Err(build_role_error()),
+    }
+}
+
+/// The shops that an account owns, given all of its `accesses`. Fails if it only manages shops.
+pub fn select_owned_shop_ids(accesses: &[shop_access::Model]) -> ApiResult<BTreeSet<Uuid>> {
+    let owner_accesses = accesses.iter().filter(|access| access.role == Role::Owner);
+    let shop_ids = BTreeSet::from_iter(owner_accesses.map(|access| access.shop_id));
+    if shop_ids.is_empty() && !accesses.is_empty() {
+        return Err(build_role_error());
+    }
+    Ok(shop_ids)
+}
+
+/// Whoever sees a pairing code can become an owner, so a later owner cannot remove an earlier one.
+pub fn may_remove(owner: &shop_access::Model, target: &shop_access::Model) -> bool {
+    target.role == Role::Manager || target.created_at > owner.created_at
 }
 
 /// Fails if the account is the only owner of `shop_id`, or of any shop when that is `None`.

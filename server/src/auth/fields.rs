@@ -43,7 +43,7 @@ impl TryFrom<String> for DisplayName {
 }
 
 /// A password to verify.
-#[derive(Deserialize, ToSchema)]
+#[derive(PartialEq, Deserialize, ToSchema)]
 #[serde(from = "String")]
 pub struct Password(pub String);
 

@@ -1,14 +1,17 @@
 //! The operator's `shop` commands. Results are JSON on stdout.
 
-use anyhow::{Context, Result, ensure};
+use anyhow::{Context, Result, bail, ensure};
 use chrono_tz::Tz;
 use clap::{ArgAction, Subcommand};
 use sea_orm::{ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder};
 use serde::Serialize;
 use uuid::Uuid;
 
+use crate::access::grants::{find_owner_access, load_accesses, revoke_access};
+use crate::access::ownership::begin_access_change;
+use crate::auth::fields::Email;
 use crate::clock::{Clock, SystemClock};
-use crate::entities::{rejected_change, shop};
+use crate::entities::{account, rejected_change, shop};
 use crate::ingest::changes::ShopName;
 use crate::shops::provisioning;
 
@@ -34,6 +37,12 @@ pub enum ShopCommand {
         shop_id: Uuid,
         #[arg(action = ArgAction::Set)]
         enabled: bool,
+    },
+    /// Remove an owner from a shop that has another one
+    RemoveOwner {
+        shop_id: Uuid,
+        #[arg(value_parser = |email: &str| Email::try_from(email.to_owned()))]
+        email: Email,
     },
     /// Print the changes of a shop that were rejected and not corrected since
     RejectedChanges { shop_id: Uuid },
@@ -68,6 +77,10 @@ impl ShopCommand {
                 let shop = load_shop(database, shop_id).await?;
                 Ok(provisioning::set_reporting(database, shop.id, enabled).await?)
             }
+            Self::RemoveOwner { shop_id, email } => {
+                let shop = load_shop(database, shop_id).await?;
+                remove_owner(database, &shop, email).await
+            }
             Self::RejectedChanges { shop_id } => {
                 let shop = load_shop(database, shop_id).await?;
                 let rejected_changes = rejected_change::Entity::find()
@@ -92,6 +105,25 @@ impl ShopCommand {
 async fn load_shop(database: &DatabaseConnection, shop_id: Uuid) -> Result<shop::Model> {
     let shop = shop::Entity::find_by_id(shop_id).one(database).await?;
     shop.with_context(|| format!("no shop has the id {shop_id}"))
+}
+
+async fn remove_owner(
+    database: &DatabaseConnection,
+    shop: &shop::Model,
+    Email(email): Email,
+) -> Result<()> {
+    let transaction = begin_access_change(database).await?;
+    let account = account::Entity::find()
+        .filter(account::Column::Email.eq(&email))
+        .one(&transaction)
+        .await?
+        .with_context(|| format!("no account has the e-mail {email}"))?;
+    let accesses = load_accesses(&transaction, account.id).await?;
+    let Ok(access) = find_owner_access(&accesses, shop.id) else {
+        bail!("{email} is not an owner of {:?}", shop.name);
+    };
+    revoke_access(&transaction, access).await?;
+    Ok(transaction.commit().await?)
 }
 
 fn print_json(value: impl Serialize) -> Result<()> {

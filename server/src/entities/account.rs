@@ -37,6 +37,19 @@ pub enum Language {
     En,
 }
 
+impl Language {
+    pub fn get_tag(self) -> &'static str {
+        self.select_text("vi", "en")
+    }
+
+    pub fn select_text<T>(self, vietnamese: T, english: T) -> T {
+        match self {
+            Self::Vi => vietnamese,
+            Self::En => english,
+        }
+    }
+}
+
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]
 pub enum Relation {}
 

@@ -2,6 +2,7 @@
 //! or is idempotent.
 
 pub mod cleanup;
+pub mod delivery_queue;
 
 use std::sync::Arc;
 
@@ -10,7 +11,7 @@ use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{photos, reports};
+use crate::{mail, photos, reports};
 
 pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
     let jobs = [
@@ -31,6 +32,12 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
             "delete_unused_photos",
             "*/10 * * * * *",
             photos::storage::delete_unused_photos,
+        )?,
+        build_job(
+            state,
+            "send_due_mails",
+            "* * * * * *",
+            mail::queue::send_due_mails,
         )?,
     ];
     let scheduler = JobScheduler::new().await?;

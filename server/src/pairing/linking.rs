@@ -4,15 +4,20 @@ use sea_orm::{
 };
 use uuid::Uuid;
 
-use crate::access::ownership::begin_access_change;
+use crate::access::grants::load_accesses;
+use crate::access::mails::enqueue_new_owner_mails;
+use crate::access::ownership::{begin_access_change, select_owned_shop_ids};
+use crate::account::load_account;
+use crate::auth::session::Session;
 use crate::entities::pairing_code;
 use crate::entities::shop_access::{self, Column, Role};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
 
 /// Uses up `code`, grants owner access and returns the shop's id.
-pub async fn redeem_code(state: &AppState, account_id: Uuid, code: String) -> ApiResult<Uuid> {
-    let now = state.clock.now();
+pub async fn redeem_code(state: &AppState, session: Session, code: String) -> ApiResult<Uuid> {
+    let account = load_account(state, session).await?;
+    let (account_id, now) = (account.id, state.clock.now());
     let transaction = begin_access_change(&state.database).await?;
     // The row lock keeps the agent from replacing the code while it is being redeemed.
     let pairing = pairing_code::Entity::find()
@@ -20,10 +25,7 @@ pub async fn redeem_code(state: &AppState, account_id: Uuid, code: String) -> Ap
         .lock_exclusive()
         .one(&transaction)
         .await?;
-    let accesses = shop_access::Entity::find()
-        .filter(Column::AccountId.eq(account_id))
-        .all(&transaction)
-        .await?;
+    let accesses = load_accesses(&transaction, account_id).await?;
     let pairing = check_code(pairing, &accesses, now)?;
     let shop_id = pairing.shop_id;
 
@@ -49,6 +51,7 @@ pub async fn redeem_code(state: &AppState, account_id: Uuid, code: String) -> Ap
     }
     .update(&transaction)
     .await?;
+    enqueue_new_owner_mails(&transaction, shop_id, &account, now).await?;
     transaction.commit().await?;
     Ok(shop_id)
 }
@@ -60,17 +63,9 @@ fn check_code(
 ) -> ApiResult<pairing_code::Model> {
     let build_unknown_error =
         || ApiError::new(ErrorCode::PairingCodeUnknown, "code is unknown or was used");
-    if !accesses.is_empty() && accesses.iter().all(|access| access.role == Role::Manager) {
-        return Err(ApiError::new(
-            ErrorCode::OwnerRoleRequired,
-            "an account with only manager access cannot link a shop",
-        ));
-    }
+    let owned_shop_ids = select_owned_shop_ids(accesses)?;
     let pairing = pairing.ok_or_else(build_unknown_error)?;
-    if accesses
-        .iter()
-        .any(|access| access.shop_id == pairing.shop_id && access.role == Role::Owner)
-    {
+    if owned_shop_ids.contains(&pairing.shop_id) {
         return Err(ApiError::new(
             ErrorCode::ShopAlreadyLinked,
             "the shop is already linked to this account",

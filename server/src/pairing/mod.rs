@@ -97,7 +97,7 @@ async fn link_shop(
     JsonBody(request): JsonBody<CodeRequest>,
 ) -> ApiResult<Json<LinkedShop>> {
     let counters = build_failed_code_counters(session, address);
-    let attempt = linking::redeem_code(&state, session.account_id, normalize_code(&request.code));
+    let attempt = linking::redeem_code(&state, session, normalize_code(&request.code));
     let shop_id = state
         .rate_limiter
         .limit_failures(&counters, state.clock.now(), attempt)

@@ -1,12 +1,14 @@
 pub mod changes;
 pub mod client;
 pub mod database;
+pub mod mail;
 pub mod photos;
 pub mod process;
 pub mod proxy;
 pub mod server;
 pub mod shop;
 pub mod socket;
+pub mod team;
 
 use std::time::Duration;
 

@@ -13,6 +13,7 @@ use uuid::Uuid;
 
 use super::client::{Client, Response};
 use super::database::TestDatabase;
+use super::mail::TestSmtpServer;
 
 /// Noon on a Monday in Vietnam. The clock stands still until a test moves it.
 pub const START_TIME: &str = "2027-01-11T12:00:00+07:00";
@@ -41,6 +42,7 @@ pub struct TestServer {
     pub state: AppState,
     pub clock: Arc<TestClock>,
     pub anonymous: Client,
+    pub smtp: TestSmtpServer,
     _task: JoinSet<anyhow::Result<()>>,
     pub database: Arc<TestDatabase>,
     upload_directory: Arc<TempDir>,
@@ -75,6 +77,8 @@ impl TestServer {
         settings: &[(&str, &str)],
     ) -> Self {
         let mut variables = build_settings(&database, &upload_directory);
+        let smtp = TestSmtpServer::start().await;
+        variables.insert("SMTP_URL".into(), smtp.url.clone());
         variables.extend(
             settings
                 .iter()
@@ -93,6 +97,7 @@ impl TestServer {
             state,
             clock,
             anonymous,
+            smtp,
             _task: task,
             database,
             upload_directory,
