@@ -15,6 +15,7 @@ use url::Url;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
 const DEFAULT_POOL_SIZE: u32 = 16;
+const DEFAULT_IOS_TOPIC: &str = "vn.quanlive.app";
 
 pub struct Config {
     pub database_url: Url,
@@ -26,6 +27,7 @@ pub struct Config {
     pub mail_from: Mailbox,
     pub upload_directory: PathBuf,
     pub push_relay_url: Option<Url>,
+    pub push_ios_topic: String,
     pub cors_allowed_origins: Vec<HeaderValue>,
     pub trusted_proxies: Vec<IpNet>,
 }
@@ -53,6 +55,10 @@ impl Config {
                 .get_value("PUSH_RELAY_URL")
                 .map(|_| environment.parse_url("PUSH_RELAY_URL", &["http", "https"]))
                 .transpose()?,
+            push_ios_topic: environment
+                .get_value("PUSH_IOS_TOPIC")
+                .unwrap_or(DEFAULT_IOS_TOPIC)
+                .into(),
             cors_allowed_origins: environment.parse_list("CORS_ALLOWED_ORIGINS", parse_origin)?,
             trusted_proxies: environment.parse_list("TRUSTED_PROXIES", parse_network)?,
         })

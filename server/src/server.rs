@@ -13,6 +13,7 @@ use crate::auth::session::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::mail::smtp::SmtpSender;
+use crate::notifications::gorush::create_push_sender;
 use crate::photos::storage::PhotoStorage;
 use crate::rate_limit::RateLimiter;
 use crate::realtime::Realtime;
@@ -45,6 +46,7 @@ impl Server {
             password_hasher: PasswordHasher::default(),
             photo_storage: PhotoStorage::open(config.upload_directory.clone()).await?,
             smtp_sender: SmtpSender::new(&config)?,
+            push_sender: create_push_sender(&config)?,
             rate_limiter: RateLimiter::default(),
             config,
             clock,

@@ -7,6 +7,7 @@ use crate::auth::session::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::mail::smtp::SmtpSender;
+use crate::notifications::sender::PushSender;
 use crate::photos::storage::PhotoStorage;
 use crate::rate_limit::RateLimiter;
 use crate::realtime::Realtime;
@@ -22,6 +23,8 @@ pub struct Services {
     pub password_hasher: PasswordHasher,
     pub photo_storage: PhotoStorage,
     pub smtp_sender: SmtpSender,
+    /// `None` without PUSH_RELAY_URL.
+    pub push_sender: Option<Box<dyn PushSender>>,
     pub rate_limiter: RateLimiter,
     pub realtime: Realtime,
 }

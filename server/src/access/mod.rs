@@ -7,7 +7,7 @@ pub mod mails;
 pub mod ownership;
 mod team;
 
-pub use authorized_shop::{AuthorizedShop, ShopPath, ShopRecordPath};
+pub use authorized_shop::{AuthorizedShop, ShopPath, ShopRecordPath, build_shop_error};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 

@@ -20,8 +20,8 @@ use utoipa_axum::routes;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
 use crate::{
-    access, account, activities, auth, ingest, inventory, members, pairing, password_reset, photos,
-    reports, sales, shops, tables,
+    access, account, activities, auth, ingest, inventory, members, notifications, pairing,
+    password_reset, photos, reports, sales, shops, tables,
 };
 
 /// Routes that take more, such as sync and photo uploads, set their own limit.
@@ -39,6 +39,7 @@ pub fn build_api_routes() -> OpenApiRouter<AppState> {
         .merge(account::build_routes())
         .merge(password_reset::build_routes())
         .merge(access::build_routes())
+        .merge(notifications::build_routes())
         .merge(photos::build_routes())
         .merge(pairing::build_routes())
         .merge(ingest::routes::build_routes())

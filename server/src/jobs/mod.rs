@@ -11,7 +11,7 @@ use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{mail, photos, reports};
+use crate::{mail, notifications, photos, reports};
 
 pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
     let jobs = [
@@ -38,6 +38,18 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
             "send_due_mails",
             "* * * * * *",
             mail::queue::send_due_mails,
+        )?,
+        build_job(
+            state,
+            "send_due_pushes",
+            "* * * * * *",
+            notifications::delivery::send_due_pushes,
+        )?,
+        build_job(
+            state,
+            "report_shop_outages",
+            "*/20 * * * * *",
+            notifications::outage::report_shop_outages,
         )?,
     ];
     let scheduler = JobScheduler::new().await?;

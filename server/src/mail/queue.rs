@@ -1,7 +1,7 @@
 use anyhow::Result;
 use chrono::{DateTime, TimeDelta, Utc};
+use futures_util::future::join_all;
 use sea_orm::{ConnectionTrait, DbErr, EntityTrait, Set};
-use tokio::task::JoinSet;
 
 use crate::access::mails::{compose_invitation_mail, compose_new_owner_mail};
 use crate::entities::mail_delivery::{self, MailRequest};
@@ -43,15 +43,15 @@ pub async fn send_due_mails(state: AppState) -> Result<()> {
         }
         let attempts = deliveries
             .into_iter()
-            .map(|delivery| attempt_delivery(state.clone(), delivery));
-        for result in JoinSet::from_iter(attempts).join_all().await {
+            .map(|delivery| attempt_delivery(&state, delivery));
+        for result in join_all(attempts).await {
             result?;
         }
     }
 }
 
-async fn attempt_delivery(state: AppState, delivery: mail_delivery::Model) -> Result<(), DbErr> {
-    if let Err(error) = compose_and_send(&state, delivery.request).await {
+async fn attempt_delivery(state: &AppState, delivery: mail_delivery::Model) -> Result<(), DbErr> {
+    if let Err(error) = compose_and_send(state, delivery.request).await {
         let will_retry = RETRY_POLICY.allows_retry(delivery.attempt_count);
         tracing::warn!(%error, delivery.id, delivery.attempt_count, will_retry, "cannot send mail");
         if will_retry {

@@ -22,6 +22,7 @@ pub fn build_enqueue_sql(
     now: DateTime<Utc>,
 ) -> String {
     let (alerts, now) = (parameters.bind_json(&alerts), parameters.bind(now));
+    let is_enabled = build_enabled_condition("alert.notification_type");
     format!(
         "INSERT INTO push_delivery (session_id, shop_id, notification_type, target_ref, next_attempt_at, created_at)
          SELECT session.id, access.shop_id, alert.notification_type, alert.target_ref, {now}, {now}
@@ -29,10 +30,17 @@ pub fn build_enqueue_sql(
          JOIN shop_access access ON access.shop_id = {shop_id_sql} AND access.created_at <= alert.occurred_at
          JOIN session ON session.account_id = access.account_id
          JOIN device_token ON device_token.session_id = session.id
-         WHERE NOT EXISTS (
+         WHERE {is_enabled}"
+    )
+}
+
+/// Whether the `shop_access` row named `access` has the type `type_sql` switched on.
+pub(super) fn build_enabled_condition(type_sql: &str) -> String {
+    format!(
+        "NOT EXISTS (
              SELECT FROM notification_preference preference
              WHERE (preference.account_id, preference.shop_id) = (access.account_id, access.shop_id)
-               AND preference.notification_type = alert.notification_type AND NOT preference.enabled
+               AND preference.notification_type = {type_sql} AND NOT preference.enabled
          )"
     )
 }

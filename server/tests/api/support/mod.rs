@@ -5,6 +5,7 @@ pub mod mail;
 pub mod photos;
 pub mod process;
 pub mod proxy;
+pub mod relay;
 pub mod server;
 pub mod shop;
 pub mod socket;
