@@ -32,7 +32,10 @@ module.exports = function createExpoConfig(assetDirectory = './src/assets') {
         monochromeImage: `${assetDirectory}/adaptive-icon.png`,
         backgroundColor: BRAND_COLOR,
       },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: [
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
     },
     plugins: [
       '@react-native-community/datetimepicker',

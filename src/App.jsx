@@ -8,9 +8,9 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { NoticeBar } from './components';
+import { NoticeBar, OverlayHost } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createRuntime } from './runtime/createRuntime';
 import { RuntimeContext } from './runtime/RuntimeContext';
@@ -27,11 +27,11 @@ function Content({ children }) {
   return (
     <ErrorBoundary FallbackComponent={Crash}>
       <StatusBar style="light" />
-      <Portal.Host>
+      <OverlayHost>
         <RootNavigator />
-      </Portal.Host>
+        {children}
+      </OverlayHost>
       <NoticeBar />
-      {children}
     </ErrorBoundary>
   );
 }

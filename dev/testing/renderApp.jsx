@@ -3,6 +3,7 @@ import { App } from '../../src/App';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
 import { SESSION_KEY } from '../../src/runtime/sessionStorage';
 import { startApiServer } from './apiServer';
+import { getContractViolations } from './contract';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeEmitter } from './fakeEmitter';
 import { defaultRoutes } from './fixtures';
@@ -12,7 +13,10 @@ const servers = [];
 
 afterEach(async () => {
   cleanup();
-  await Promise.all(servers.splice(0).map((server) => server.stop()));
+  const stoppedServers = servers.splice(0);
+  await Promise.all(stoppedServers.map((server) => server.stop()));
+  const exchanges = stoppedServers.flatMap((server) => server.exchanges);
+  expect(exchanges.flatMap(getContractViolations)).toEqual([]);
 });
 
 function RuntimeProbe({ onRuntime }) {
@@ -22,6 +26,7 @@ function RuntimeProbe({ onRuntime }) {
 
 /**
  * Renders the whole app on a fake device, against the in-memory API server and the fake emitter.
+ * After the test, every request and response is checked against the server's OpenAPI document.
  *
  * @param {object} [options]
  * @param {object[]} [options.shops] The response of `GET /v1/shops`.

@@ -1,10 +1,10 @@
-/** @typedef {import('./account').Account} Account */
+/** @typedef {import('./schema').components['schemas']['SignInResponse']} SignInResponse */
 
-/** @returns {Promise<{token: string, account: Account}>} */
+/** @returns {Promise<SignInResponse>} */
 export const register = (api, { displayName, email, password, language }) =>
   api.post('/v1/auth/register', { displayName, email, password, language });
 
-/** @returns {Promise<{token: string, account: Account}>} */
+/** @returns {Promise<SignInResponse>} */
 export const signIn = (api, { email, password }) =>
   api.post('/v1/auth/sign-in', { email, password });
 

@@ -30,6 +30,7 @@ export { LinkPrompt } from './molecules/LinkPrompt';
 export { ListRow } from './molecules/ListRow';
 export { ListSkeleton } from './molecules/ListSkeleton';
 export { NoticeBar } from './molecules/NoticeBar';
+export { OverlayHost } from './molecules/Overlay';
 export { ScrollContent } from './molecules/ScrollContent';
 export { SearchField } from './molecules/SearchField';
 export { SectionHeader } from './molecules/SectionHeader';

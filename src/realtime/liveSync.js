@@ -105,7 +105,7 @@ export function startLiveSync({ services, api, stores, queryClient, token, onSes
   return {
     checkServer,
     refreshShops,
-    reconnect: resume,
+    reconnect: () => isActive && resume(),
     stop() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       clearInterval(clockTimer);

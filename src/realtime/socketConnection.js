@@ -15,11 +15,13 @@ export function getRetryDelayMs(failureCount) {
  */
 export function createSocketConnection(socket, { onConnect, onFailure, onReconnectingChange }) {
   let isOpen = false;
+  let isAttempting = false;
   let failureCount = 0;
   let retryTimer = null;
   let reconnectingTimer = null;
 
   function resetRetries() {
+    isAttempting = false;
     clearTimeout(retryTimer);
     clearTimeout(reconnectingTimer);
     reconnectingTimer = null;
@@ -31,11 +33,17 @@ export function createSocketConnection(socket, { onConnect, onFailure, onReconne
     reconnectingTimer ??= setTimeout(() => onReconnectingChange(true), RECONNECTING_DELAY_MS);
   }
 
+  function attemptConnection() {
+    isAttempting = true;
+    socket.connect();
+  }
+
   function scheduleRetry() {
+    isAttempting = false;
     if (!isOpen) return;
     scheduleReconnectingNotice();
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(() => socket.connect(), getRetryDelayMs(failureCount));
+    retryTimer = setTimeout(attemptConnection, getRetryDelayMs(failureCount));
     failureCount += 1;
   }
 
@@ -53,10 +61,11 @@ export function createSocketConnection(socket, { onConnect, onFailure, onReconne
     /** Connects at once, without waiting for a scheduled retry. */
     open() {
       isOpen = true;
-      if (socket.connected) return;
+      // A second connect() during the handshake would send a second CONNECT packet.
+      if (socket.connected || isAttempting) return;
       clearTimeout(retryTimer);
       scheduleReconnectingNotice();
-      socket.connect();
+      attemptConnection();
     },
     close() {
       isOpen = false;

@@ -39,6 +39,6 @@ export const photoLibrary = {
       .renderAsync();
     const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     // React Native's FormData reads the file at `uri`, and Android requires `type`.
-    return { uri: jpeg.uri, formPart: { uri: jpeg.uri, name: 'photo.jpg', type: 'image/jpeg' } };
+    return { uri: jpeg.uri, formPart: { uri: jpeg.uri, name: 'avatar.jpg', type: 'image/jpeg' } };
   },
 };

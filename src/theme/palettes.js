@@ -1,6 +1,6 @@
 const onHeader = {
   onHeader: '#FFFFFF',
-  onHeaderSecondary: '#EEF1FF',
+  onHeaderSecondary: '#F5F7FF',
   headerPill: 'rgba(12, 18, 64, 0.3)',
   headerOverlay: 'rgba(255, 255, 255, 0.16)',
   headerBar: '#BFE8FF',

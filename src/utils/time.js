@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/vi';
 import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
+import upperFirst from 'lodash/upperFirst';
 
 dayjs.extend(utcPlugin);
 dayjs.extend(timezonePlugin);
@@ -49,8 +50,11 @@ export const convertDayToLocalDate = (day) => dayjs(day).hour(12).toDate();
 export const convertLocalDateToDay = (date) => dayjs(date).format(DAY_PATTERN);
 
 export function createTimeFormat(language) {
-  const formatDay = (day, style = 'full') =>
-    dayjs.utc(day).locale(language).format(DAY_PATTERNS[language][style]);
+  const formatDay = (day, style = 'full') => {
+    const text = dayjs.utc(day).locale(language).format(DAY_PATTERNS[language][style]);
+    // Vietnamese weekdays are lower case, and the long style starts with one.
+    return style === 'long' ? upperFirst(text) : text;
+  };
   const formatTime = (timestamp, timezone) => dayjs(timestamp).tz(timezone).format('HH:mm');
   const formatDateTime = (timestamp, timezone) =>
     `${formatTime(timestamp, timezone)}, ${formatDay(getDay(timestamp, timezone))}`;

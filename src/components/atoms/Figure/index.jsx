@@ -13,6 +13,8 @@ import useStyles from './styles';
 // The mean advance of a character in an amount, as a fraction of the font size.
 const CHARACTER_WIDTH_RATIO = 0.56;
 const HORIZONTAL_MARGINS = 66;
+// Longer text, such as a name, wraps at this size.
+const MIN_FONT_SIZE = 13;
 
 /**
  * A number that is highlighted when it changes, and shrinks to fit the screen's width. In a
@@ -38,7 +40,10 @@ export function Figure({ value, identity, variant = 'subtitle', color = 'text', 
   }, [value, identity, opacity]);
 
   const { fontSize } = textVariants[variant];
-  const maxFontSize = (width - HORIZONTAL_MARGINS) / (value.length * CHARACTER_WIDTH_RATIO);
+  const maxFontSize = Math.max(
+    (width - HORIZONTAL_MARGINS) / (value.length * CHARACTER_WIDTH_RATIO),
+    MIN_FONT_SIZE,
+  );
   const isTooWide = fontSize * fontScale > maxFontSize;
   const backgroundColor = color === 'onHeader' ? colors.onHeader : colors.primary;
   return (

@@ -1,13 +1,13 @@
 import { createStyles } from '../../../theme';
 
 export default createStyles(({ spacing }) => ({
-  gradient: { paddingBottom: spacing.sm },
+  gradient: { paddingBottom: spacing.md },
   overlappedGradient: { paddingBottom: 42 },
   bar: {
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { unlinkShop } from '../../../api/shops';
 import {
   Avatar,
-  Button,
   ConfirmDialog,
   EmptyState,
   Header,
@@ -27,10 +26,10 @@ function LinkedShopRow({ shopId, hasDivider, onUnlink }) {
       title={shop.name}
       subtitle={status.description}
       trailing={
-        <Button
-          variant="dangerText"
-          label={t('team.linkedShops.unlink')}
-          aria-label={t('team.linkedShops.unlinkShop', { name: shop.name })}
+        <IconButton
+          icon="unlink-outline"
+          color="error"
+          label={t('team.linkedShops.unlinkShop', { name: shop.name })}
           onPress={() => onUnlink(shop)}
         />
       }
@@ -40,7 +39,7 @@ function LinkedShopRow({ shopId, hasDivider, onUnlink }) {
 
 export function LinkedShops({ navigation }) {
   const { t } = useTranslation();
-  const { api, stores } = useRuntime();
+  const { api, session, stores } = useRuntime();
   const showNotice = useShowNotice();
   const shopIds = useOwnedShops().map(({ id }) => id);
   const [shopToUnlink, setShopToUnlink] = useState(null);
@@ -49,6 +48,7 @@ export function LinkedShops({ navigation }) {
   async function confirmUnlink() {
     await unlinkShop(api, shopToUnlink.id);
     stores.shops.getState().removeShop(shopToUnlink.id);
+    session.refreshShops();
     showNotice(t('team.linkedShops.unlinked', { name: shopToUnlink.name }));
   }
 

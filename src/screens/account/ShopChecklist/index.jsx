@@ -1,9 +1,14 @@
 import xor from 'lodash/xor';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, Card, Icon, ListRow, Text } from '../../../components';
+import { ScrollView, View } from 'react-native';
+import { Avatar, Card, Icon, ListRow, SearchField, Text } from '../../../components';
+import { normalizeSearchText } from '../../../utils/text';
 import useStyles from './styles';
+
+// A longer list is searchable and scrolls by itself, so that the submit button stays in reach.
+const MAX_PLAIN_SHOP_COUNT = 6;
 
 function CheckRow({ isChecked, ...rowProps }) {
   return (
@@ -31,7 +36,11 @@ export function ShopChecklist({ form, shops }) {
     field: { value: shopIds, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: 'shopIds' });
-  const hasSeveralShops = shops.length > 1;
+  const [searchText, setSearchText] = useState('');
+  const query = normalizeSearchText(searchText);
+  const matchingShops = shops.filter(({ name }) => normalizeSearchText(name).includes(query));
+  const isLong = shops.length > MAX_PLAIN_SHOP_COUNT;
+  const hasSelectAll = shops.length > 1 && query === '';
   const areAllChecked = shops.every(({ id }) => shopIds.includes(id));
 
   return (
@@ -39,26 +48,43 @@ export function ShopChecklist({ form, shops }) {
       <Text role="heading" variant="label">
         {t('team.shopsLabel')}
       </Text>
+      {isLong && (
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('chain.search')}
+        />
+      )}
       <Card isList>
-        {hasSeveralShops && (
-          <CheckRow
-            icon="albums-outline"
-            tone="neutral"
-            title={t('team.everyShop')}
-            isChecked={areAllChecked}
-            onPress={() => onChange(areAllChecked ? [] : shops.map(({ id }) => id))}
-          />
-        )}
-        {shops.map(({ id, name, photoUrl }) => (
-          <CheckRow
-            key={id}
-            hasDivider={hasSeveralShops}
-            leading={<Avatar isSquare name={name} photoUrl={photoUrl} />}
-            title={name}
-            isChecked={shopIds.includes(id)}
-            onPress={() => onChange(xor(shopIds, [id]))}
-          />
-        ))}
+        <ScrollView
+          nestedScrollEnabled
+          scrollEnabled={isLong}
+          keyboardShouldPersistTaps="handled"
+          style={isLong && styles.longList}
+        >
+          {hasSelectAll && (
+            <CheckRow
+              icon="albums-outline"
+              tone="neutral"
+              title={t('team.everyShop')}
+              isChecked={areAllChecked}
+              onPress={() => onChange(areAllChecked ? [] : shops.map(({ id }) => id))}
+            />
+          )}
+          {matchingShops.map(({ id, name, photoUrl }, index) => (
+            <CheckRow
+              key={id}
+              hasDivider={hasSelectAll || index > 0}
+              leading={<Avatar isSquare name={name} photoUrl={photoUrl} />}
+              title={name}
+              isChecked={shopIds.includes(id)}
+              onPress={() => onChange(xor(shopIds, [id]))}
+            />
+          ))}
+          {matchingShops.length === 0 && (
+            <ListRow icon="search-outline" tone="neutral" title={t('chain.noMatches')} />
+          )}
+        </ScrollView>
       </Card>
       {error && (
         <Text role="alert" variant="caption" color="error">

@@ -12,7 +12,6 @@ import {
   IconButton,
   ListRow,
   ListSkeleton,
-  Pill,
   Screen,
   ScrollContent,
   SectionHeader,
@@ -40,7 +39,9 @@ function People({ people, onOpen }) {
       <SectionHeader title={t('team.people')} />
       <Card isList>
         {people.map(({ accountId, displayName, isSelf, shops }, index) => {
-          const isOwner = shops.some(({ role }) => role === 'owner');
+          const isOwner = shops.some((access) => access.role === 'owner');
+          const role = t(isOwner ? 'team.owner' : 'team.manager');
+          const shopIds = shops.map(({ shopId }) => shopId);
           return (
             <ListRow
               key={accountId}
@@ -48,17 +49,7 @@ function People({ people, onOpen }) {
               hasChevron={!isSelf}
               leading={<Avatar name={displayName} />}
               title={isSelf ? t('team.self', { name: displayName }) : displayName}
-              subtitle={describeShops(
-                t,
-                ownedShops,
-                shops.map(({ shopId }) => shopId),
-              )}
-              detail={
-                <Pill
-                  tone={isOwner ? 'primary' : 'neutral'}
-                  label={t(isOwner ? 'team.owner' : 'team.manager')}
-                />
-              }
+              subtitle={`${role} · ${describeShops(t, ownedShops, shopIds)}`}
               onPress={isSelf ? undefined : () => onOpen(accountId)}
             />
           );

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/splash-icon.png';
 import { Gradient, IconButton, ScrollContent, Text } from '../../../components';
@@ -11,6 +11,7 @@ export function AuthLayout({ title, subtitle, onBack, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.screen}>
       <Gradient style={[styles.backdrop, { height: top + 340 }]}>
@@ -35,7 +36,7 @@ export function AuthLayout({ title, subtitle, onBack, children }) {
             </Text>
           </View>
         ) : (
-          <View style={styles.brand}>
+          <View style={[styles.brand, { minHeight: Math.min(height * 0.3, 280) }]}>
             <Image source={logo} style={styles.logo} />
             <Text variant="display" color="onHeader">
               QuanLive

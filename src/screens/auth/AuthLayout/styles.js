@@ -12,7 +12,7 @@ export default createStyles(({ colors, radius, spacing }) => ({
   largeCircle: { top: -190, right: -170, width: 380, height: 380 },
   smallCircle: { bottom: -130, left: -140, width: 260, height: 260 },
   content: { gap: 0, padding: 0, paddingBottom: 0 },
-  brand: { minHeight: 252, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  brand: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   logo: { width: 120, height: 120, marginVertical: -10 },
   compactBrand: {
     height: 112,

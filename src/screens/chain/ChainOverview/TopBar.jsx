@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Gradient, IconButton, Text, Touchable } from '../../../components';
+import {
+  Avatar,
+  ConnectionBanner,
+  Gradient,
+  IconButton,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useAccount, useFormat, useShopsStore } from '../../../hooks';
 import { selectShops } from '../../../stores/shopsStore';
 import { getDay } from '../../../utils/time';
@@ -18,7 +25,7 @@ function selectBarState(state) {
   };
 }
 
-export function TopBar() {
+export function TopBar({ resource }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDay } = useFormat();
@@ -52,6 +59,7 @@ export function TopBar() {
           <Avatar isOnHeader name={account.displayName} photoUrl={account.photoUrl} />
         </Touchable>
       </View>
+      <ConnectionBanner resource={resource} style={styles.banner} />
     </Gradient>
   );
 }

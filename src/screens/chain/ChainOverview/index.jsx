@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  ConnectionBanner,
   DataState,
   EmptyState,
   Gradient,
@@ -75,7 +74,7 @@ function ShopList({ list, resource, navigation }) {
         contentContainerStyle={{ ...styles.listContent, paddingBottom: bottom }}
         ListHeaderComponent={
           <>
-            <ChainSummary banner={<ConnectionBanner resource={resource} style={styles.banner} />} />
+            <ChainSummary />
             <ListControls list={list} />
           </>
         }
@@ -96,7 +95,6 @@ function NoShops({ resource, navigation }) {
   const { t } = useTranslation();
   return (
     <ScrollContent refreshControl={useRefreshControl(resource)} contentStyle={styles.stateContent}>
-      <ConnectionBanner resource={resource} style={styles.emptyBanner} />
       <DataState
         resource={resource}
         skeleton={<OverviewSkeleton />}
@@ -128,7 +126,7 @@ export function ChainOverview({ navigation }) {
   return (
     <StaleTheme isStale={isStale && list.shopCount > 0}>
       <Screen>
-        <TopBar />
+        <TopBar resource={resource} />
         {list.shopCount > 0 ? (
           <ShopList list={list} resource={resource} navigation={navigation} />
         ) : (

@@ -4,7 +4,8 @@ export default createStyles(({ colors, spacing }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
@@ -14,7 +15,7 @@ export default createStyles(({ colors, spacing }) => ({
   // Continues the header behind the list while iOS pulls it down.
   overscroll: { position: 'absolute', top: 0, left: 0, right: 0, height: 220 },
   listContent: { backgroundColor: colors.background },
-  banner: { marginBottom: spacing.sm },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   listTitle: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -26,7 +27,6 @@ export default createStyles(({ colors, spacing }) => ({
   search: { marginHorizontal: spacing.lg },
   views: { marginVertical: spacing.xs },
   stateContent: { padding: 0 },
-  emptyBanner: { margin: spacing.lg },
   skeletonHero: { gap: spacing.md, padding: spacing.lg, paddingBottom: 48 },
   skeletonList: { marginTop: -30, marginHorizontal: spacing.lg },
 }));

@@ -49,7 +49,7 @@ function GapWarning({ gaps }) {
 }
 
 /** The chain's totals. It subscribes to every shop, so that the list around it does not have to. */
-export function ChainSummary({ banner }) {
+export function ChainSummary() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDay, formatMoney, formatNumber } = useFormat();
@@ -64,7 +64,6 @@ export function ChainSummary({ banner }) {
   return (
     <View>
       <Gradient isHorizontal style={styles.hero}>
-        {banner}
         <HeaderFigure
           testID="chain-revenue"
           label={

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import maxBy from 'lodash/maxBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,8 @@ import useStyles from './styles';
 const CHART_HEIGHT = 52;
 const MIN_BAR_HEIGHT = 3;
 const MAX_LABEL_COUNT = 5;
+// A last span with less than this share of the width is narrower than its label.
+const MIN_LABEL_SHARE = 0.125;
 
 /**
  * Today's revenue by hour, in front of last week's. Where only some shops are compared, their
@@ -49,26 +52,25 @@ export function HourlyChart({ hours, hasComparison }) {
         ))}
       </View>
       <View style={styles.labels}>
-        {hours.map(({ hour }, index) => {
-          const spanLength = Math.min(labelInterval, hours.length - index);
-          return (
-            index % labelInterval === 0 && (
-              <View key={hour} style={{ flex: spanLength }}>
-                {spanLength / hours.length > 0.125 && (
-                  <Text
-                    isTabular
-                    variant="small"
-                    color="onHeaderSecondary"
-                    maxFontSizeMultiplier={1.1}
-                    numberOfLines={1}
-                  >
-                    {formatHour(hour)}
-                  </Text>
-                )}
-              </View>
-            )
-          );
-        })}
+        {chunk(hours, labelInterval).map((span) => (
+          <View
+            key={span[0].hour}
+            style={[
+              { flex: span.length },
+              span.length / hours.length < MIN_LABEL_SHARE && styles.narrowSpan,
+            ]}
+          >
+            <Text
+              isTabular
+              variant="small"
+              color="onHeaderSecondary"
+              maxFontSizeMultiplier={1.1}
+              style={styles.label}
+            >
+              {formatHour(span[0].hour)}
+            </Text>
+          </View>
+        ))}
       </View>
     </View>
   );

@@ -13,7 +13,9 @@ export default createStyles(({ colors, spacing }) => ({
   },
   todayBar: { width: '58%', overflow: 'hidden', borderRadius: 5 },
   wideBar: { width: '100%' },
-  uncomparedPart: { flex: 1, opacity: 0.6, backgroundColor: colors.headerBar },
+  uncomparedPart: { flex: 1, opacity: 0.7, backgroundColor: colors.headerBar },
   comparedPart: { backgroundColor: colors.headerBar },
+  label: { width: 40 },
+  narrowSpan: { alignItems: 'flex-end' },
   labels: { flexDirection: 'row' },
 }));

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Avatar,
   Card,
@@ -14,6 +14,9 @@ import {
 } from '../../../components';
 import { useFormat, useShop, useShopStatus } from '../../../hooks';
 import useStyles from './styles';
+
+// Below this width the status pill leaves too little room for the name beside it.
+const MIN_WIDTH_FOR_ONE_LINE = 360;
 
 const createActivityAlert = (countField, type, look) => ({
   countField,
@@ -33,6 +36,41 @@ const ALERTS = [
     params: { isLowOnly: true },
   },
 ];
+
+function CardHeader({ shop, description, onPress }) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_ONE_LINE;
+  const descriptionText = (
+    <Text variant="caption" color="textSecondary" style={isCompact && styles.names}>
+      {description}
+    </Text>
+  );
+  return (
+    <>
+      <View style={styles.header}>
+        <Touchable
+          onPress={onPress}
+          aria-label={`${shop.name}, ${description}`}
+          style={styles.identity}
+        >
+          <Avatar isSquare name={shop.name} photoUrl={shop.photoUrl} />
+          <View style={styles.names}>
+            <Text variant="bodyStrong">{shop.name}</Text>
+            {!isCompact && descriptionText}
+          </View>
+        </Touchable>
+        {!isCompact && <ShopStatusPill shopId={shop.id} />}
+      </View>
+      {isCompact && (
+        <View style={styles.statusLine}>
+          <ShopStatusPill shopId={shop.id} style={styles.compactPill} />
+          {descriptionText}
+        </View>
+      )}
+    </>
+  );
+}
 
 function Occupancy({ shop: { occupiedTableCount, awaitingPaymentTableCount, tableCount } }) {
   const styles = useStyles();
@@ -101,24 +139,7 @@ export const ShopCard = memo(function ShopCard({ shopId, onOpen }) {
         style={styles.target}
       >
         <Card style={styles.card}>
-          <View style={styles.header}>
-            <Touchable
-              onPress={openTables}
-              aria-label={`${shop.name}, ${status.description}`}
-              style={styles.identity}
-            >
-              <Avatar isSquare name={shop.name} photoUrl={shop.photoUrl} />
-              <View style={styles.names}>
-                <Text variant="bodyStrong" numberOfLines={3}>
-                  {shop.name}
-                </Text>
-                <Text variant="caption" color="textSecondary">
-                  {status.description}
-                </Text>
-              </View>
-            </Touchable>
-            <ShopStatusPill shopId={shopId} />
-          </View>
+          <CardHeader shop={shop} description={status.description} onPress={openTables} />
           {shop.lastSyncAt !== null && <Figures shop={shop} isPastDay={status.isPastDay} />}
           {alerts.length > 0 && (
             <View style={styles.alerts}>

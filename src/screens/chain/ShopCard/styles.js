@@ -11,6 +11,8 @@ export default createStyles(({ spacing, touchTarget }) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  compactPill: { marginVertical: -spacing.md },
   names: { flex: 1 },
   figures: {
     flexDirection: 'row',

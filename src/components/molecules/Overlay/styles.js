@@ -1,0 +1,5 @@
+import { createStyles } from '../../../theme';
+
+export default createStyles(() => ({
+  content: { flex: 1 },
+}));
