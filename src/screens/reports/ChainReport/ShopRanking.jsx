@@ -2,19 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Card, ChangePill, IconTile, ListRow, SectionHeader } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { getChangeRatio } from '../../../utils/numbers';
-import { joinDetails } from '../../../utils/text';
 import { getRevenueShare } from '../reportCsv';
 
 export function ShopRanking({ report, onOpenShop }) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();
 
-  function describeShop(shop) {
+  function describeShare(shop) {
     const share = getRevenueShare(shop, report);
-    return joinDetails(
-      share !== null && t('reports.chain.share', { percent: formatPercent(share) }),
-      t('shop.invoiceCount', { count: shop.invoiceCount }),
-    );
+    return share !== null && t('reports.chain.share', { percent: formatPercent(share) });
   }
 
   return (
@@ -26,7 +22,7 @@ export function ShopRanking({ report, onOpenShop }) {
             key={shop.id}
             leading={<IconTile text={String(index + 1)} />}
             title={shop.name}
-            subtitle={describeShop(shop)}
+            subtitle={describeShare(shop)}
             value={formatMoney(shop.revenue)}
             detail={<ChangePill ratio={getChangeRatio(shop.revenue, shop.previousRevenue)} />}
             hasDivider={index > 0}

@@ -56,6 +56,7 @@ function UnlockedReport({ today, gapWarning, navigation }) {
         {() => (
           <ReportSummary
             report={report}
+            today={today}
             createFile={() => createChainReportFile(t, { report, warnings })}
           >
             <ShopRanking report={report} onOpenShop={openShop} />

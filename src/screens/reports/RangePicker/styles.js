@@ -1,7 +1,7 @@
 import { createStyles } from '../../../theme';
 
 export default createStyles(({ colors, radius, spacing, touchTarget }) => ({
-  picker: { marginTop: spacing.sm },
+  picker: { marginTop: spacing.sm, marginBottom: spacing.xs },
   fields: {
     flexDirection: 'row',
     gap: spacing.sm,

@@ -46,13 +46,18 @@ function ShareButton({ createFile }) {
   );
 }
 
-function RevenueCard({ report, createFile }) {
+function RevenueCard({ report, today, createFile }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDayRange, formatMoney } = useFormat();
   const { from, to, days, revenue, previousRevenue } = report;
   const rangeLabel = formatDayRange(from, to);
   const changeRatio = getChangeRatio(revenue, previousRevenue);
+  const count = days.length;
+  const comparison =
+    changeRatio === null
+      ? t('reports.noComparison', { count })
+      : joinDetails(t('reports.comparison', { count }), to >= today && t('reports.todayIsOpen'));
   return (
     <Card style={styles.card}>
       <Text variant="caption" color="textSecondary" style={styles.caption}>
@@ -67,9 +72,7 @@ function RevenueCard({ report, createFile }) {
       <View style={styles.comparison}>
         <ChangePill ratio={changeRatio} />
         <Text variant="caption" color="textSecondary" style={styles.comparisonText}>
-          {t(changeRatio === null ? 'reports.noComparison' : 'reports.comparison', {
-            count: days.length,
-          })}
+          {comparison}
         </Text>
       </View>
       <RevenueChart key={`${from}:${to}`} days={days} />
@@ -79,13 +82,13 @@ function RevenueCard({ report, createFile }) {
 }
 
 /** What shop and chain reports share. `children` go between the totals and the payment methods. */
-export function ReportSummary({ report, createFile, children }) {
+export function ReportSummary({ report, today, createFile, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormat();
   return (
     <>
-      <RevenueCard report={report} createFile={createFile} />
+      <RevenueCard report={report} today={today} createFile={createFile} />
       <StatStrip
         key={`${report.from}:${report.to}`}
         stats={[

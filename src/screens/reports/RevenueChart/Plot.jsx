@@ -59,19 +59,19 @@ export function Plot({ bars, selectedIndex, onSelect }) {
     >
       {width > 0 && (
         <>
-          <View aria-hidden style={styles.bars}>
+          <View aria-hidden style={[styles.bars, { left: (columnWidth - barWidth) / 2 }]}>
             <BarChart
               data={bars.map((bar, index) => ({
                 value: getBarHeight(bar),
                 frontColor: getBarColor(bar, index),
               }))}
-              width={width}
+              width={width - (columnWidth - barWidth) / 2}
               height={BAR_AREA_HEIGHT}
               maxValue={BAR_AREA_HEIGHT}
               barWidth={barWidth}
               barBorderRadius={Math.min(barWidth / 3, 8)}
               spacing={columnWidth - barWidth}
-              initialSpacing={(columnWidth - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               yAxisLabelWidth={0}
               yAxisExtraHeight={0}

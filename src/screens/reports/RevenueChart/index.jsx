@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
-import { joinDetails } from '../../../utils/text';
 import { groupDays } from './groupDays';
 import { Plot } from './Plot';
 import useStyles from './styles';
@@ -66,11 +65,14 @@ export function RevenueChart({ days }) {
       <View style={styles.selection}>
         {renderArrow('chevron-back', 'previous', selectedIndex - 1)}
         <View accessible aria-live="polite" testID="chart-selection" style={styles.selectionTexts}>
-          <Text isTabular variant="bodyStrong" align="center">
-            {formatMoney(selectedBar.revenue)}
-          </Text>
           <Text variant="small" color="textSecondary" align="center">
-            {joinDetails(selectedBar.period, selectedBar.invoices)}
+            {selectedBar.period}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center">
+            <Text isTabular variant="bodyStrong">
+              {formatMoney(selectedBar.revenue)}
+            </Text>
+            {` · ${selectedBar.invoices}`}
           </Text>
         </View>
         {renderArrow('chevron-forward', 'next', selectedIndex + 1)}

@@ -57,7 +57,7 @@ function UnlockedReport({ shopId, initialSelection, lockedNotice }) {
         empty={getEmptyState(t, resource.data, dayRange)}
       >
         {(report) => (
-          <ReportSummary report={report} createFile={createFile}>
+          <ReportSummary report={report} today={shiftDay} createFile={createFile}>
             <TopItems items={report.topItems} />
           </ReportSummary>
         )}

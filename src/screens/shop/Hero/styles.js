@@ -3,7 +3,7 @@ import { createStyles } from '../../../theme';
 export default createStyles(({ spacing }) => ({
   gradient: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -24,9 +24,9 @@ function StaffCard({ totals, onPress }) {
     <Touchable onPress={onPress}>
       <Card isList>
         <ListRow
-          hasChevron
           leading={<Avatar name={name} />}
           title={name}
+          subtitle={t('activities.staff.open')}
           value={formatMoney(totals.totalAmount)}
         />
         <View style={styles.categories}>
