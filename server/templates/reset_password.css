@@ -43,7 +43,7 @@ body {
     radial-gradient(circle at 0 260px, #ffffff14 130px, transparent 131px),
     var(--gradient) 0 0 / 100% 340px no-repeat;
   color: var(--text);
-  font: 1rem/1.45 Inter, system-ui, sans-serif;
+  font: 1rem/1.45 Inter, -apple-system, 'Segoe UI', Roboto, Arial, sans-serif;
   overflow-wrap: anywhere;
 }
 header {
@@ -80,6 +80,7 @@ h1 {
   margin-bottom: 4px;
   font-size: 1.75rem;
   line-height: 1.2;
+  text-wrap: balance;
 }
 p {
   color: var(--secondary);
