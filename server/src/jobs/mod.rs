@@ -5,13 +5,18 @@ pub mod cleanup;
 pub mod delivery_queue;
 
 use std::sync::Arc;
+use std::time::Duration;
 
-use anyhow::Result;
+use anyhow::{Context, Result};
 use tokio::sync::Mutex;
+use tokio::time::timeout;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
 use crate::{mail, notifications, photos, reports};
+
+/// Without it, a run on a database connection that failed silently would block all later runs.
+const RUN_TIMEOUT: Duration = Duration::from_secs(300);
 
 pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
     let jobs = [
@@ -76,7 +81,10 @@ where
         let (state, run_lock) = (state.clone(), run_lock.clone());
         Box::pin(async move {
             if let Ok(_guard) = run_lock.try_lock()
-                && let Err(error) = run(state).await
+                && let Err(error) = timeout(RUN_TIMEOUT, run(state))
+                    .await
+                    .context("timed out")
+                    .flatten()
             {
                 tracing::warn!(job = name, %error, "job failed");
             }

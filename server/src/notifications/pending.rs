@@ -65,6 +65,7 @@ pub async fn load_pending_pushes(
     delivery_ids: Vec<i64>,
 ) -> Result<Vec<PendingPush>, DbErr> {
     let is_enabled = build_enabled_condition("delivery.notification_type");
+    // LIMIT keeps each lookup on its primary key. A plain join is planned as a scan of the shop.
     let sql = format!(
         "SELECT delivery.*, device.token, device.platform, device.language,
                 shop.name AS shop_name, shop.timezone, shop.clock_offset_seconds,
@@ -77,10 +78,14 @@ pub async fn load_pending_pushes(
          JOIN device_token device ON device.session_id = session.id
          JOIN shop_access access ON (access.account_id, access.shop_id) = (session.account_id, delivery.shop_id)
          JOIN shop ON shop.id = delivery.shop_id
-         LEFT JOIN activity ON activity.shop_id = shop.id
-              AND activity.id = substring(delivery.target_ref FROM '^activity:(.*)')
-         LEFT JOIN inventory_item item ON item.shop_id = shop.id
-              AND item.id = substring(delivery.target_ref FROM '^inventory:(.*)')
+         LEFT JOIN LATERAL (
+             SELECT * FROM activity
+             WHERE shop_id = shop.id AND id = substring(delivery.target_ref FROM '^activity:(.*)') LIMIT 1
+         ) activity ON true
+         LEFT JOIN LATERAL (
+             SELECT * FROM inventory_item
+             WHERE shop_id = shop.id AND id = substring(delivery.target_ref FROM '^inventory:(.*)') LIMIT 1
+         ) item ON true
          LEFT JOIN LATERAL (
              SELECT count(*) AS occupied_table_count FROM dining_table
              WHERE delivery.notification_type = 'shop_offline' AND shop.last_sync_at < delivery.created_at

@@ -5,7 +5,9 @@ use quanlive_server::mail::queue::send_due_mails;
 use serde_json::json;
 
 use crate::support::changes::build_shop_settings;
+use crate::support::database::TestDatabase;
 use crate::support::mail::Behavior;
+use crate::support::process::Installation;
 use crate::support::server::TestServer;
 use crate::support::shop::start_shop;
 use crate::support::wait_until;
@@ -155,4 +157,19 @@ async fn line_break_in_a_name_adds_no_header() {
     let mail = server.deliver_mail().await;
     assert!(mail.subject.starts_with("Moc Bcc: x@example.com"));
     assert!(!mail.header_names.contains(&"Bcc".into()));
+}
+
+#[tokio::test]
+async fn invalid_smtp_option_stops_the_start_without_showing_the_password() {
+    let database = TestDatabase::create_migrated().await;
+    let mut installation = Installation::new(&database);
+    let smtp_url = "smtp://user:hunter22@127.0.0.1:0?tls=maybe";
+    installation
+        .settings
+        .insert("SMTP_URL".into(), smtp_url.into());
+    let message = installation.run_failing_command(&["serve"]).await;
+    assert!(
+        message.contains("SMTP_URL") && !message.contains("hunter22"),
+        "{message}"
+    );
 }

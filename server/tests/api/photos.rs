@@ -5,7 +5,9 @@ use sea_orm::EntityTrait;
 use serde_json::{Value, json};
 
 use crate::support::changes::{build_member, build_removal};
+use crate::support::database::TestDatabase;
 use crate::support::photos::build_jpeg;
+use crate::support::process::Installation;
 use crate::support::server::{PASSWORD, TestServer};
 use crate::support::shop::{TestShop, start_shop};
 use crate::support::socket::TestSocket;
@@ -211,4 +213,17 @@ async fn photo_is_not_served_through_another_shop() {
         .try_read(&resource)
         .await
         .assert_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn unusable_upload_directory_stops_the_start() {
+    let database = TestDatabase::create_migrated().await;
+    let mut installation = Installation::new(&database);
+    let regular_file = tempfile::NamedTempFile::new().unwrap();
+    let path = regular_file.path().to_str().unwrap();
+    installation
+        .settings
+        .insert("UPLOAD_DIRECTORY".into(), path.into());
+    let message = installation.run_failing_command(&["serve"]).await;
+    assert!(message.contains("UPLOAD_DIRECTORY"), "{message}");
 }

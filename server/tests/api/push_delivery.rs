@@ -5,7 +5,9 @@ use quanlive_server::notifications::delivery::send_due_pushes;
 use serde_json::json;
 
 use crate::support::changes::build_item_cancel;
+use crate::support::database::TestDatabase;
 use crate::support::mail::Behavior;
+use crate::support::process::Installation;
 use crate::support::relay::{DEVICE_TOKEN, PushFixture};
 use crate::support::wait_until;
 
@@ -179,4 +181,12 @@ async fn push_is_retried_after_the_relay_hangs() {
     fixture.relay.set_behavior(Behavior::Accept);
     fixture.server.clock.advance(FIRST_RETRY_DELAY);
     assert_eq!(fixture.deliver_pushes().await.len(), 1);
+}
+
+#[tokio::test]
+async fn server_without_a_relay_says_that_pushes_are_off() {
+    let database = TestDatabase::create_migrated().await;
+    let installation = Installation::new(&database);
+    let log = installation.start_server().await.terminate().await;
+    assert!(log.contains("push notifications are off"), "{log}");
 }

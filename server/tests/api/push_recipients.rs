@@ -1,8 +1,10 @@
 use chrono::TimeDelta;
 use futures_util::future::join_all;
+use reqwest::Method;
 use serde_json::{Value, json};
 
 use crate::support::changes::{build_inventory_item, build_item_cancel};
+use crate::support::client::send_request;
 use crate::support::collect_field;
 use crate::support::relay::{DEVICE_TOKEN, PushFixture};
 use crate::support::shop::start_shop;
@@ -210,6 +212,25 @@ async fn sign_out_stops_a_queued_push() {
         .post("/v1/auth/sign-out", Value::Null)
         .await
         .expect_success();
+    fixture.assert_no_push().await;
+}
+
+#[tokio::test]
+async fn password_reset_stops_pushes() {
+    let fixture = PushFixture::start().await;
+    let (server, owner) = (&fixture.server, &fixture.shop.owner);
+    server
+        .request_password_reset(&owner.read_account_field("email").await)
+        .await;
+    let request = server
+        .anonymous
+        .build_request(Method::POST, &server.deliver_mail().await.get_link_path());
+    send_request(request.form(&[
+        ("password", "new password"),
+        ("confirmation", "new password"),
+    ]))
+    .await;
+    fixture.cancel_item("A1").await;
     fixture.assert_no_push().await;
 }
 

@@ -1,9 +1,11 @@
+use std::process::Output;
+
 use futures_util::future::join;
 use serde_json::{Value, json};
-use tokio::process::Command;
 use uuid::Uuid;
 
 use crate::support::client::{Client, Response};
+use crate::support::process::Installation;
 use crate::support::server::TestServer;
 use crate::support::shop::{TestShop, start_shop};
 
@@ -20,18 +22,12 @@ async fn read_person_shops(caller: &Client, person: &Client) -> Value {
     people.find(|person| person["accountId"] == id).unwrap()["shops"].clone()
 }
 
-async fn run_remove_owner(
-    server: &TestServer,
-    shop: &TestShop,
-    owner: &Client,
-) -> std::process::Output {
-    let email = owner.read_account_field("email").await.to_uppercase();
-    Command::new(env!("CARGO_BIN_EXE_quanlive-server"))
-        .args(["shop", "remove-owner", &shop.id.to_string(), &email])
-        .env("DATABASE_URL", server.database.url.as_str())
-        .output()
+async fn run_remove_owner(server: &TestServer, shop: &TestShop) -> Output {
+    let email = shop.owner.read_account_field("email").await.to_uppercase();
+    let arguments = ["shop", "remove-owner", &shop.id.to_string(), &email];
+    Installation::new(&server.database)
+        .run_command(&arguments)
         .await
-        .unwrap()
 }
 
 #[tokio::test]
@@ -207,19 +203,14 @@ async fn only_existing_owners_are_mailed_when_another_owner_links() {
 async fn operator_removes_an_earlier_owner() {
     let (server, shop) = start_shop().await;
     server.add_later_owner(&shop).await;
-    assert!(
-        run_remove_owner(&server, &shop, &shop.owner)
-            .await
-            .status
-            .success()
-    );
+    assert!(run_remove_owner(&server, &shop).await.status.success());
     assert_eq!(shop.owner.list_shop_ids().await, json!([]));
 }
 
 #[tokio::test]
 async fn operator_cannot_remove_the_last_owner() {
     let (server, shop) = start_shop().await;
-    let output = run_remove_owner(&server, &shop, &shop.owner).await;
+    let output = run_remove_owner(&server, &shop).await;
     assert!(!output.status.success());
     assert!(String::from_utf8_lossy(&output.stderr).contains("last owner"));
 }
