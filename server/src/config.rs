@@ -14,8 +14,8 @@ use lettre::message::Mailbox;
 use url::Url;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
-const DEFAULT_POOL_SIZE: u32 = 16;
 const DEFAULT_IOS_TOPIC: &str = "vn.quanlive.app";
+const DEFAULT_POOL_SIZE: u32 = 8;
 
 pub struct Config {
     pub database_url: Url,

@@ -12,6 +12,7 @@ use crate::auth::password::PasswordHasher;
 use crate::auth::session::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::ingest::queue::{self, IngestQueue};
 use crate::mail::smtp::SmtpSender;
 use crate::notifications::gorush::create_push_sender;
 use crate::photos::storage::PhotoStorage;
@@ -40,7 +41,10 @@ impl Server {
         let listener = bind_listener(config.bind_address)
             .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
 
-        let (realtime, socket_layer, realtime_queues) = Realtime::new();
+        let ingest_database =
+            database::connect_pool(&config.database_url, queue::CONNECTION_COUNT).await?;
+        let (ingest_queue, ingest_receiver) = IngestQueue::new();
+        let (realtime, socket_routes, realtime_queues) = Realtime::new();
         let state = Arc::new(Services {
             token_keys: TokenKeys::new(&config.jwt_secret).context("JWT_SECRET is invalid")?,
             password_hasher: PasswordHasher::default(),
@@ -51,12 +55,19 @@ impl Server {
             config,
             clock,
             database,
+            ingest_queue,
             realtime,
         });
+        let mut background_tasks = realtime_queues.start_tasks(&state).await?;
+        background_tasks.spawn(queue::run_groups(
+            state.clone(),
+            ingest_database,
+            ingest_receiver,
+        ));
         Ok(Self {
             address: listener.local_addr()?,
-            router: http::router::build_router(&state, socket_layer),
-            background_tasks: realtime_queues.start_tasks(&state).await?,
+            router: http::router::build_router(&state, socket_routes),
+            background_tasks,
             listener,
             state,
         })

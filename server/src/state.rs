@@ -6,6 +6,7 @@ use crate::auth::password::PasswordHasher;
 use crate::auth::session::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::ingest::queue::IngestQueue;
 use crate::mail::smtp::SmtpSender;
 use crate::notifications::sender::PushSender;
 use crate::photos::storage::PhotoStorage;
@@ -26,5 +27,6 @@ pub struct Services {
     /// `None` without PUSH_RELAY_URL.
     pub push_sender: Option<Box<dyn PushSender>>,
     pub rate_limiter: RateLimiter,
+    pub ingest_queue: IngestQueue,
     pub realtime: Realtime,
 }

@@ -162,15 +162,13 @@ CREATE TABLE daily_report (
     PRIMARY KEY (shop_id, day)
 ) WITH (fillfactor = 85);
 
--- Every item sold on one day, as parallel arrays. Stale while invoices_version is lower than
--- that of the day's daily_report row.
+-- Every item sold on one day. Stale while invoices_version is lower than that of the day's
+-- daily_report row. A year is read at once, so items is uncompressed json, which needs no decoding.
 CREATE TABLE daily_item_report (
-    shop_id              uuid     NOT NULL REFERENCES shop ON DELETE CASCADE,
-    day                  date     NOT NULL,
-    invoices_version     bigint   NOT NULL,
-    names                text[]   NOT NULL,
-    quantity_thousandths bigint[] NOT NULL,
-    amounts              bigint[] NOT NULL,
+    shop_id          uuid   NOT NULL REFERENCES shop ON DELETE CASCADE,
+    day              date   NOT NULL,
+    invoices_version bigint NOT NULL,
+    items            json   NOT NULL,
     PRIMARY KEY (shop_id, day)
 ) WITH (toast_tuple_target = 8160);
 

@@ -8,7 +8,6 @@ use axum::http::{Method, header};
 use axum::middleware::{self, Next};
 use axum::response::{IntoResponse, Response};
 use sea_orm::ConnectionTrait;
-use socketioxide::layer::SocketIoLayer;
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::predicate::{DefaultPredicate, Predicate, SizeAbove};
 use tower_http::compression::{CompressionLayer, CompressionLevel};
@@ -52,7 +51,7 @@ pub fn build_api_routes() -> OpenApiRouter<AppState> {
         .merge(members::routes::build_routes())
 }
 
-pub fn build_router(state: &AppState, socket_layer: SocketIoLayer) -> Router {
+pub fn build_router(state: &AppState, socket_routes: Router) -> Router {
     let cors = CorsLayer::new()
         .allow_origin(state.config.cors_allowed_origins.clone())
         .allow_methods([
@@ -82,15 +81,15 @@ pub fn build_router(state: &AppState, socket_layer: SocketIoLayer) -> Router {
             )
         })
         .with_state(state.clone())
-        .layer(DefaultBodyLimit::max(DEFAULT_BODY_LIMIT_BYTES))
-        .layer(middleware::from_fn(enforce_timeout))
-        .layer(CatchPanicLayer::custom(|_| {
-            ApiError::internal("handler panicked").into_response()
-        }))
-        .layer(compression)
-        .layer(socket_layer)
-        .layer(cors)
-        .layer(trace)
+        .layer((
+            trace,
+            cors.clone(),
+            compression,
+            CatchPanicLayer::custom(|_| ApiError::internal("handler panicked").into_response()),
+            middleware::from_fn(enforce_timeout),
+            DefaultBodyLimit::max(DEFAULT_BODY_LIMIT_BYTES),
+        ))
+        .merge(socket_routes.route_layer(cors))
 }
 
 async fn enforce_timeout(request: Request, next: Next) -> ApiResult<Response> {

@@ -133,6 +133,7 @@ impl Batch {
     ) {
         let occurred_at = self.get_clock().convert_to_server_time(shop_time);
         self.alerts.push(Alert {
+            shop_id: self.shop.id,
             notification_type,
             target_ref,
             occurred_at,

@@ -1,27 +1,65 @@
-//! Reads, in one statement, the shop and every stored record that a batch can affect.
+//! Reads, in one statement, the shop of each batch and every stored record that it can affect.
 
 use std::collections::BTreeSet;
+use std::sync::LazyLock;
 
-use chrono::{DateTime, NaiveDate, Utc};
+use chrono::{NaiveDate, TimeDelta};
 use sea_orm::{ConnectionTrait, DatabaseConnection, DbErr, FromJsonQueryResult};
 use serde::{Deserialize, Serialize};
 
 use super::changes::Change;
-use super::parse::ParsedChange;
-use crate::database::{Parameters, build_statement};
+use super::group::Submission;
+use crate::database::{build_lookup_sql, build_statement, encode_json};
 use crate::entities::{
     activity, daily_report, dining_table, inventory_item, invoice, shop, table_session,
 };
 use crate::shops::shop_clock::list_possible_shift_days;
 
-/// A list is `None` when it is empty or the batch does not need it.
+static LOAD_SQL: LazyLock<String> = LazyLock::new(|| {
+    let select_records = |table, key_column, keys| {
+        format!(
+            "(SELECT array_agg({table}) FROM {})",
+            build_lookup_sql(table, "shop.id", key_column, keys)
+        )
+    };
+    let sessions = select_records("table_session", "id", "affected.session_ids");
+    let invoices = select_records("invoice", "id", "request.invoice_ids");
+    let activities = select_records("activity", "id", "request.activity_ids");
+    let inventory_items = select_records("inventory_item", "id", "request.inventory_item_ids");
+    let daily_reports = select_records("daily_report", "day", "request.days");
+    format!(
+        "SELECT (
+             SELECT to_json(stored) FROM (
+                 SELECT shop, {sessions} AS sessions, {invoices} AS invoices, {activities} AS activities,
+                        {inventory_items} AS inventory_items, {daily_reports} AS daily_reports,
+                        (SELECT array_agg(dining_table) FROM dining_table
+                         WHERE request.table_ids <> '{{}}' AND shop_id = shop.id
+                           AND (id = ANY (request.table_ids) OR session_id = ANY (affected.session_ids))
+                        ) AS tables,
+                        (SELECT array_agg(id) FROM rejected_change
+                         WHERE shop_id = shop.id AND id = ANY (request.record_keys)
+                        ) AS rejected_record_keys
+                 FROM shop, LATERAL (
+                     SELECT request.session_ids || array_agg(session_id) AS session_ids FROM dining_table
+                     WHERE shop_id = shop.id AND id = ANY (request.table_ids) AND session_id IS NOT NULL
+                 ) affected
+                 WHERE agent_key_hash = request.agent_key_hash
+             ) stored
+         )
+         FROM jsonb_to_recordset($1::text::jsonb) AS request (
+             agent_key_hash text, table_ids text[], session_ids text[], invoice_ids text[],
+             activity_ids text[], inventory_item_ids text[], days date[], record_keys text[])"
+    )
+});
+
+/// A list is `None` when it is empty.
 #[derive(Serialize, Deserialize, FromJsonQueryResult)]
 pub struct StoredRecords {
     pub shop: shop::Model,
-    /// The tables that the batch names, and every table with a session.
-    pub tables: Option<Vec<dining_table::Model>>,
     /// The sessions that the batch names, and those that its tables refer to.
     pub sessions: Option<Vec<table_session::Model>>,
+    /// The tables that the batch names, and those that refer to one of `sessions`.
+    pub tables: Option<Vec<dining_table::Model>>,
     pub invoices: Option<Vec<invoice::Model>>,
     pub activities: Option<Vec<activity::Model>>,
     pub inventory_items: Option<Vec<inventory_item::Model>>,
@@ -29,122 +67,78 @@ pub struct StoredRecords {
     pub rejected_record_keys: Option<BTreeSet<String>>,
 }
 
-#[derive(Default)]
-struct RecordIds {
-    tables: Vec<String>,
-    sessions: Vec<String>,
-    invoices: Vec<String>,
-    activities: Vec<String>,
-    inventory_items: Vec<String>,
+#[derive(Default, Serialize)]
+struct RecordRequest<'a> {
+    agent_key_hash: &'a str,
+    table_ids: Vec<&'a str>,
+    session_ids: Vec<&'a str>,
+    invoice_ids: Vec<&'a str>,
+    activity_ids: Vec<&'a str>,
+    inventory_item_ids: Vec<&'a str>,
     /// The shop's timezone is not known yet, so these are all the days that the batch could affect.
     days: BTreeSet<NaiveDate>,
+    record_keys: Vec<&'a str>,
 }
 
-/// Returns `None` if no shop has `agent_key_hash`.
+/// Returns one entry for each submission, in the same order: `None` if no shop has its key.
 pub async fn load_records(
     database: &DatabaseConnection,
-    agent_key_hash: &str,
-    changes: &[ParsedChange],
-    shop_time: DateTime<Utc>,
-) -> Result<Option<StoredRecords>, DbErr> {
-    let ids = collect_record_ids(changes, shop_time);
-    let mut parameters = Parameters::default();
-    let mut columns = vec!["shop".to_owned()];
-    let mut add_rows_column = |alias: &str, table: &str, condition: String| {
-        columns.push(format!(
-            "(SELECT array_agg({table}) FROM {table} WHERE shop_id = shop.id AND ({condition})) AS {alias}"
-        ));
-    };
-
-    if !ids.tables.is_empty() {
-        let (table_ids, session_ids) = (parameters.bind(ids.tables), parameters.bind(ids.sessions));
-        add_rows_column(
-            "tables",
-            "dining_table",
-            format!("id = ANY ({table_ids}) OR session_id IS NOT NULL"),
-        );
-        let current_session_ids = format!(
-            "ARRAY(SELECT session_id FROM dining_table WHERE shop_id = shop.id AND id = ANY ({table_ids}))"
-        );
-        add_rows_column(
-            "sessions",
-            "table_session",
-            format!("id = ANY ({session_ids}::text[] || {current_session_ids})"),
-        );
-    }
-    for (alias, table, ids) in [
-        ("invoices", "invoice", ids.invoices),
-        ("activities", "activity", ids.activities),
-        ("inventory_items", "inventory_item", ids.inventory_items),
-    ] {
-        if !ids.is_empty() {
-            add_rows_column(alias, table, format!("id = ANY ({})", parameters.bind(ids)));
-        }
-    }
-    if !ids.days.is_empty() {
-        let days = parameters.bind(Vec::from_iter(ids.days));
-        add_rows_column(
-            "daily_reports",
-            "daily_report",
-            format!("day = ANY ({days})"),
-        );
-    }
-    let record_keys = parameters.bind(
-        changes
-            .iter()
-            .map(|change| change.record_key.clone())
-            .collect::<Vec<_>>(),
-    );
-    columns.push(format!(
-        "(SELECT array_agg(id) FROM rejected_change WHERE shop_id = shop.id AND id = ANY ({record_keys})) AS rejected_record_keys"
-    ));
-
-    let sql = format!(
-        "SELECT to_json(stored) FROM (SELECT {} FROM shop WHERE agent_key_hash = {}) stored",
-        columns.join(", "),
-        parameters.bind(agent_key_hash)
-    );
-    let row = database
-        .query_one_raw(build_statement(sql, parameters.0))
+    submissions: &[&Submission],
+) -> Result<Vec<Option<StoredRecords>>, DbErr> {
+    let requests: Vec<_> = submissions
+        .iter()
+        .map(|submission| build_request(submission))
+        .collect();
+    let rows = database
+        .query_all_raw(build_statement(LOAD_SQL.as_str(), [encode_json(&requests)]))
         .await?;
-    row.map(|row| row.try_get_by_index(0)).transpose()
+    rows.iter().map(|row| row.try_get_by_index(0)).collect()
 }
 
-fn collect_record_ids(changes: &[ParsedChange], shop_time: DateTime<Utc>) -> RecordIds {
-    let mut ids = RecordIds::default();
-    for change in changes
-        .iter()
-        .filter_map(|change| change.result.as_ref().ok())
-    {
-        match change {
-            Change::Table(table) => {
-                ids.tables.push(table.id.0.clone());
-                ids.sessions
-                    .extend(table.session.as_ref().map(|session| session.id.0.clone()));
+fn build_request(submission: &Submission) -> RecordRequest<'_> {
+    let contact = submission.contact;
+    let shop_time = contact.received_at + TimeDelta::seconds(contact.clock_offset_seconds);
+    let mut request = RecordRequest {
+        agent_key_hash: &submission.agent_key_hash,
+        ..Default::default()
+    };
+    for change in &submission.parsed.changes {
+        request.record_keys.push(&change.record_key);
+        match &change.result {
+            Ok(Change::Table(table)) => {
+                request.table_ids.push(&table.id.0);
+                request
+                    .session_ids
+                    .extend(table.session.as_ref().map(|session| session.id.0.as_str()));
             }
-            Change::TableRemoval(removal) => ids.tables.push(removal.id.0.clone()),
-            Change::Invoice(invoice) => {
-                ids.invoices.push(invoice.id.0.clone());
-                ids.days
+            Ok(Change::TableRemoval(removal)) => request.table_ids.push(&removal.id.0),
+            Ok(Change::Invoice(invoice)) => {
+                request.invoice_ids.push(&invoice.id.0);
+                request
+                    .days
                     .extend(list_possible_shift_days(invoice.created_at.0));
-                ids.days.extend(list_possible_shift_days(
+                request.days.extend(list_possible_shift_days(
                     invoice.updated_at.map_or(shop_time, |time| time.0),
                 ));
             }
-            Change::Activity(activity) => {
-                ids.activities.push(activity.id.0.clone());
-                ids.days
+            Ok(Change::Activity(activity)) => {
+                request.activity_ids.push(&activity.id.0);
+                request
+                    .days
                     .extend(list_possible_shift_days(activity.occurred_at.0));
             }
-            Change::InventoryItem(item) => ids.inventory_items.push(item.id.0.clone()),
+            Ok(Change::InventoryItem(item)) => request.inventory_item_ids.push(&item.id.0),
             // These overwrite or delete a row whatever it held.
-            Change::Shop(_)
-            | Change::Member(_)
-            | Change::MemberTransaction(_)
-            | Change::InventoryItemRemoval(_)
-            | Change::MemberRemoval(_)
-            | Change::MemberTransactionRemoval(_) => {}
+            Ok(
+                Change::Shop(_)
+                | Change::Member(_)
+                | Change::MemberTransaction(_)
+                | Change::InventoryItemRemoval(_)
+                | Change::MemberRemoval(_)
+                | Change::MemberTransactionRemoval(_),
+            )
+            | Err(_) => {}
         }
     }
-    ids
+    request
 }

@@ -1,8 +1,9 @@
 //! The agent protocol.
 //!
-//! A batch takes two statements. The first (`load`) reads the shop and the stored records that
-//! the changes name. The changes are then applied in memory, in order (`batch`). The second
-//! (`save`) writes everything atomically, provided that the shop's version has not changed.
+//! Batches that arrive together, from any shops, form a group (`queue`), and a group takes two
+//! statements (`group`). The first reads the shops and the stored records that the changes name
+//! (`load`). Each batch is then applied in memory, in array order (`batch`). The second writes
+//! everything atomically, for each shop whose version has not changed meanwhile (`save`).
 
 pub mod agent;
 mod apply_activity;
@@ -11,9 +12,11 @@ mod apply_table;
 mod batch;
 pub mod changes;
 mod events;
+mod group;
 mod lines;
 mod load;
 mod parse;
+pub mod queue;
 mod record_set;
 pub mod routes;
 mod save;

@@ -44,6 +44,7 @@ pub struct ParsedChanges {
     pub changes: Vec<ParsedChange>,
     /// Independent of key order and white space, because a retry may be serialized again.
     pub hash: String,
+    pub byte_count: usize,
 }
 
 pub fn parse_changes(payloads: Vec<Box<RawValue>>) -> ParsedChanges {
@@ -68,6 +69,7 @@ pub fn parse_changes(payloads: Vec<Box<RawValue>>) -> ParsedChanges {
     }
     ParsedChanges {
         changes,
+        byte_count: canonical_text.len(),
         hash: compute_hash(canonical_text),
     }
 }

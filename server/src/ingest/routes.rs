@@ -1,6 +1,7 @@
+use std::sync::Arc;
+
 use axum::Json;
 use axum::extract::{DefaultBodyLimit, State};
-use chrono::TimeDelta;
 use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, Set};
 use serde::{Deserialize, Serialize};
 use serde_json::value::RawValue;
@@ -9,12 +10,10 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::agent::{AgentKeyHash, build_key_error};
-use super::batch::{Batch, Contact};
+use super::batch::Contact;
 use super::changes::Change;
-use super::events::build_event;
-use super::load::load_records;
-use super::parse::{ParsedChanges, parse_changes};
-use super::save::save_batch;
+use super::group::{Attempt, Submission};
+use super::parse::parse_changes;
 use crate::entities::rejected_change::RejectedChange;
 use crate::entities::shop;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -57,7 +56,7 @@ async fn send_heartbeat(
     JsonBody(request): JsonBody<HeartbeatRequest>,
 ) -> ApiResult<Json<HeartbeatResponse>> {
     let contact = build_contact(&state, request.sent_at, request.pending_change_count);
-    let shop = record_contact(&state, &key_hash, contact).await?;
+    let shop = record_contact(&state, &key_hash.0, contact).await?;
     Ok(Json(HeartbeatResponse {
         next_sequence: shop.next_sequence,
     }))
@@ -98,51 +97,37 @@ async fn sync_changes(
         );
         return Err(ApiError::new(ErrorCode::PayloadTooLarge, message));
     }
-    let contact = build_contact(&state, request.sent_at, request.pending_change_count);
-    let parsed = parse_changes(request.changes);
-    let rejected_changes =
-        apply_once(&state, &key_hash, request.sequence, contact, &parsed).await?;
+    let submission = Arc::new(Submission {
+        agent_key_hash: key_hash.0,
+        sequence: request.sequence,
+        contact: build_contact(&state, request.sent_at, request.pending_change_count),
+        parsed: parse_changes(request.changes),
+    });
+    let rejected_changes = loop {
+        match state.ingest_queue.submit(submission.clone()).await? {
+            Attempt::Saved(rejected_changes) => break rejected_changes,
+            Attempt::Superseded => continue,
+            Attempt::UnknownKey => return Err(build_key_error()),
+            Attempt::UnexpectedSequence(shop) => {
+                let rejected_changes = match_retry(*shop, &submission)?;
+                record_contact(&state, &submission.agent_key_hash, submission.contact).await?;
+                break rejected_changes;
+            }
+        }
+    };
     Ok(Json(SyncResponse {
         next_sequence: request.sequence + 1,
         rejected_changes,
     }))
 }
 
-async fn apply_once(
-    state: &AppState,
-    key_hash: &AgentKeyHash,
-    sequence: i64,
-    contact: Contact,
-    parsed: &ParsedChanges,
-) -> ApiResult<Vec<RejectedChange>> {
-    let shop_time = contact.received_at + TimeDelta::seconds(contact.clock_offset_seconds);
-    // Repeats when a concurrent request, usually a retry of this batch, saved first.
-    loop {
-        let stored = load_records(&state.database, &key_hash.0, &parsed.changes, shop_time).await?;
-        let stored = stored.ok_or_else(build_key_error)?;
-        if sequence != stored.shop.next_sequence {
-            let rejected_changes = match_retry(stored.shop, sequence, parsed)?;
-            record_contact(state, key_hash, contact).await?;
-            return Ok(rejected_changes);
-        }
-        let batch = Batch::apply(stored, contact, parsed);
-        if save_batch(state, &batch).await? {
-            state.realtime.publish_event(build_event(&batch));
-            return Ok(batch.rejected_changes);
-        }
-    }
-}
-
 /// Returns the first response's rejections if the request repeats the shop's last batch.
-fn match_retry(
-    shop: shop::Model,
-    sequence: i64,
-    parsed: &ParsedChanges,
-) -> ApiResult<Vec<RejectedChange>> {
-    let next_sequence = shop.next_sequence;
+fn match_retry(shop: shop::Model, submission: &Submission) -> ApiResult<Vec<RejectedChange>> {
+    let (sequence, next_sequence) = (submission.sequence, shop.next_sequence);
     match shop.last_batch {
         Some(last_batch)
-            if sequence == next_sequence - 1 && last_batch.changes_hash == parsed.hash =>
+            if sequence == next_sequence - 1
+                && last_batch.changes_hash == submission.parsed.hash =>
         {
             Ok(last_batch.rejected_changes)
         }
@@ -167,7 +152,7 @@ fn build_contact(state: &AppState, sent_at: Timestamp, pending_change_count: Cou
 
 async fn record_contact(
     state: &AppState,
-    key_hash: &AgentKeyHash,
+    key_hash: &str,
     contact: Contact,
 ) -> ApiResult<shop::Model> {
     let mut shops = shop::Entity::update_many()
@@ -177,7 +162,7 @@ async fn record_contact(
             pending_change_count: Set(contact.pending_change_count),
             ..Default::default()
         })
-        .filter(shop::Column::AgentKeyHash.eq(&key_hash.0))
+        .filter(shop::Column::AgentKeyHash.eq(key_hash))
         .exec_with_returning(&state.database)
         .await?;
     let shop = shops.pop().ok_or_else(build_key_error)?;

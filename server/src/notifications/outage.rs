@@ -47,13 +47,14 @@ pub async fn report_shop_outages(state: AppState) -> Result<()> {
     for row in transaction.query_all_raw(claim).await? {
         let shop_id: Uuid = row.try_get_by_index(0)?;
         let alert = Alert {
+            shop_id,
             notification_type: NotificationType::ShopOffline,
             target_ref: format!("shop:{shop_id}"),
             occurred_at: now,
         };
         let mut parameters = Parameters::default();
         let shop_id_sql = parameters.bind(shop_id);
-        let sql = build_enqueue_sql(&mut parameters, &shop_id_sql, &[alert], now);
+        let sql = build_enqueue_sql(&mut parameters, &shop_id_sql, &[&alert], now);
         transaction
             .execute_raw(build_statement(sql, parameters.0))
             .await?;

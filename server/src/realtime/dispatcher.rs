@@ -7,6 +7,7 @@ use std::collections::{HashMap, HashSet};
 use std::time::Duration;
 
 use chrono::{DateTime, Utc};
+use sea_orm::DatabaseConnection;
 use serde::Serialize;
 use socketioxide::extract::SocketRef;
 use tokio::sync::mpsc;
@@ -17,6 +18,9 @@ use super::sockets::{get_room, refresh_access};
 use crate::shops::summary::load_summaries;
 use crate::state::AppState;
 
+/// The dispatcher has connections of its own, so that slow reads never delay an event. It needs
+/// a second one only because the pool pings a connection before reusing it.
+pub const CONNECTION_COUNT: u32 = 2;
 const MAX_MESSAGES_PER_ROUND: usize = 500;
 const EXPIRY_CHECK_INTERVAL: Duration = Duration::from_millis(500);
 
@@ -29,15 +33,17 @@ pub enum Message {
 
 pub struct Dispatcher {
     state: AppState,
+    database: DatabaseConnection,
     /// For each shop with sockets here, when the last summary sent stops being current.
     summary_expiry_times: HashMap<Uuid, DateTime<Utc>>,
     stale_shop_ids: HashSet<Uuid>,
 }
 
 impl Dispatcher {
-    pub fn new(state: AppState) -> Self {
+    pub fn new(state: AppState, database: DatabaseConnection) -> Self {
         Self {
             state,
+            database,
             summary_expiry_times: HashMap::new(),
             stale_shop_ids: HashSet::new(),
         }
@@ -75,7 +81,7 @@ impl Dispatcher {
         }
 
         if !sockets.is_empty() {
-            let shop_ids = refresh_access(&self.state, &sockets).await.into_iter();
+            let shop_ids = refresh_access(&self.database, &sockets).await.into_iter();
             self.stale_shop_ids
                 .extend(shop_ids.filter(|id| !self.summary_expiry_times.contains_key(id)));
         }
@@ -123,7 +129,7 @@ impl Dispatcher {
         if shop_ids.is_empty() {
             return;
         }
-        match load_summaries(&self.state, shop_ids.clone()).await {
+        match load_summaries(&self.database, shop_ids.clone(), self.state.clock.now()).await {
             Ok(summaries) => {
                 for summary in summaries {
                     self.summary_expiry_times

@@ -7,30 +7,32 @@ pub mod cluster;
 mod dispatcher;
 pub mod events;
 mod sockets;
+mod transport;
 
 use std::sync::atomic::AtomicBool;
 
 use anyhow::Result;
+use axum::Router;
 use socketioxide::SocketIo;
-use socketioxide::layer::SocketIoLayer;
-use tokio::sync::mpsc;
+use tokio::sync::{Semaphore, mpsc};
 use tokio::task::JoinSet;
 use uuid::Uuid;
 
 use self::dispatcher::{Dispatcher, Message};
 use self::events::ShopEvent;
+use crate::database::connect_pool;
 use crate::state::AppState;
 
 const QUEUE_CAPACITY: usize = 10_000;
-/// A client sends only its token and pongs.
-const MAX_INBOUND_BYTES: usize = 4096;
-const SOCKET_READ_BUFFER_BYTES: usize = 256;
+/// When every phone reconnects at once, sockets queue here and leave the pool to HTTP requests.
+const MAX_CONCURRENT_AUTHENTICATIONS: usize = 3;
 
 pub struct Realtime {
     io: SocketIo,
     instance_id: Uuid,
     /// Sockets are refused while this is false, because a revocation could be missed.
     is_listening: AtomicBool,
+    authentication_permits: Semaphore,
     dispatch_sender: mpsc::Sender<Message>,
     forward_sender: mpsc::Sender<ShopEvent>,
 }
@@ -42,25 +44,21 @@ pub struct RealtimeQueues {
 }
 
 impl Realtime {
-    pub fn new() -> (Self, SocketIoLayer, RealtimeQueues) {
-        let (layer, io) = SocketIo::builder()
-            .max_payload(MAX_INBOUND_BYTES as u64)
-            .ws_max_message_size(MAX_INBOUND_BYTES)
-            .ws_max_frame_size(MAX_INBOUND_BYTES)
-            .ws_read_buffer_size(SOCKET_READ_BUFFER_BYTES)
-            .build_layer();
+    pub fn new() -> (Self, Router, RealtimeQueues) {
+        let (routes, io) = transport::build_transport();
         let (dispatch_sender, dispatch_receiver) = mpsc::channel(QUEUE_CAPACITY);
         let (forward_sender, forward_receiver) = mpsc::channel(QUEUE_CAPACITY);
         let realtime = Self {
             io,
             instance_id: Uuid::new_v4(),
             is_listening: AtomicBool::new(false),
+            authentication_permits: Semaphore::new(MAX_CONCURRENT_AUTHENTICATIONS),
             dispatch_sender,
             forward_sender,
         };
         (
             realtime,
-            layer,
+            routes,
             RealtimeQueues {
                 dispatch_receiver,
                 forward_receiver,
@@ -93,8 +91,10 @@ impl RealtimeQueues {
     pub async fn start_tasks(self, state: &AppState) -> Result<JoinSet<()>> {
         sockets::accept_connections(state);
         let listener = cluster::connect_listener(state).await?;
+        let database =
+            connect_pool(&state.config.database_url, dispatcher::CONNECTION_COUNT).await?;
         let mut tasks = JoinSet::new();
-        tasks.spawn(Dispatcher::new(state.clone()).run(self.dispatch_receiver));
+        tasks.spawn(Dispatcher::new(state.clone(), database).run(self.dispatch_receiver));
         tasks.spawn(cluster::forward_events(
             state.clone(),
             self.forward_receiver,

@@ -4,7 +4,7 @@ use std::collections::HashMap;
 use std::sync::Arc;
 use std::sync::atomic::Ordering;
 
-use sea_orm::{DbErr, FromQueryResult};
+use sea_orm::{DatabaseConnection, DbErr, FromQueryResult};
 use serde::Deserialize;
 use socketioxide::extract::{SocketRef, TryData};
 use socketioxide::handler::ConnectHandler;
@@ -68,6 +68,7 @@ async fn authenticate_socket(
     socket: &SocketRef,
     token: &str,
 ) -> Result<(), &'static str> {
+    let _permit = state.realtime.authentication_permits.acquire().await;
     if !state.realtime.is_listening.load(Ordering::SeqCst) {
         return Err(SERVICE_UNAVAILABLE);
     }
@@ -77,7 +78,7 @@ async fn authenticate_socket(
             ErrorCode::SessionExpired => SESSION_EXPIRED,
             _ => SERVICE_UNAVAILABLE,
         })?;
-    let access = load_session_access(state, vec![session.id])
+    let access = load_session_access(&state.database, vec![session.id])
         .await
         .map_err(|_| SERVICE_UNAVAILABLE)?;
     set_rooms(
@@ -91,14 +92,14 @@ async fn authenticate_socket(
 
 /// Closes each socket whose session has ended and updates the rooms of the others. Returns the
 /// shops that they can access. If the database cannot tell, it closes them all.
-pub async fn refresh_access(state: &AppState, sockets: &[SocketRef]) -> Vec<Uuid> {
+pub async fn refresh_access(database: &DatabaseConnection, sockets: &[SocketRef]) -> Vec<Uuid> {
     let get_session = |socket: &SocketRef| socket.extensions.get::<Session>();
     let session_ids = sockets
         .iter()
         .filter_map(get_session)
         .map(|session| session.id)
         .collect();
-    let access = load_session_access(state, session_ids).await.unwrap_or_else(|error| {
+    let access = load_session_access(database, session_ids).await.unwrap_or_else(|error| {
         tracing::warn!(%error, socket_count = sockets.len(), "cannot check access, closing sockets");
         HashMap::new()
     });
@@ -125,7 +126,7 @@ fn set_rooms(socket: &SocketRef, session: Session, shop_ids: &[Uuid]) {
 
 /// The shops of each session that still exists.
 async fn load_session_access(
-    state: &AppState,
+    database: &DatabaseConnection,
     session_ids: Vec<Uuid>,
 ) -> Result<HashMap<Uuid, Vec<Uuid>>, DbErr> {
     let sql = "
@@ -133,7 +134,7 @@ async fn load_session_access(
                ARRAY(SELECT shop_id FROM shop_access WHERE account_id = session.account_id) AS shop_ids
         FROM session WHERE id = ANY ($1)";
     let rows = SessionAccess::find_by_statement(build_statement(sql, [session_ids.into()]))
-        .all(&state.database)
+        .all(database)
         .await?;
     Ok(rows
         .into_iter()

@@ -27,8 +27,7 @@ const BUILD_SQL: &str = r#"
     SELECT report.shop_id, report.day, report.invoices_version, items.*
     FROM daily_report report
     CROSS JOIN LATERAL (
-        SELECT coalesce(array_agg(name), '{}'), coalesce(array_agg(quantity), '{}'),
-               coalesce(array_agg(amount), '{}')
+        SELECT coalesce(json_agg(json_build_array(name, quantity, amount)), '[]')
         FROM (
             SELECT line."itemName" COLLATE "C" AS name,
                    (sum(CASE WHEN line."unitPrice" < 0 THEN -line.qty ELSE line.qty END) * 1000)::bigint AS quantity,
@@ -45,8 +44,7 @@ const BUILD_SQL: &str = r#"
           SELECT invoices_version FROM daily_item_report WHERE shop_id = $1 AND day = report.day), 0)
     ORDER BY report.day
     ON CONFLICT (shop_id, day) DO UPDATE
-    SET invoices_version = excluded.invoices_version, names = excluded.names,
-        quantity_thousandths = excluded.quantity_thousandths, amounts = excluded.amounts
+    SET invoices_version = excluded.invoices_version, items = excluded.items
     WHERE excluded.invoices_version > daily_item_report.invoices_version"#;
 
 /// Locks the next shop after `$1` whose invoices changed since the job last built it.
@@ -114,17 +112,10 @@ pub async fn load_top_items(
         .await?;
 
     let mut totals_by_name: HashMap<&str, (i64, i64)> = HashMap::new();
-    for report in &reports {
-        for ((name, quantity), amount) in report
-            .names
-            .iter()
-            .zip(&report.quantity_thousandths)
-            .zip(&report.amounts)
-        {
-            let (total_quantity, total_amount) = totals_by_name.entry(name).or_default();
-            *total_quantity += quantity;
-            *total_amount += amount;
-        }
+    for (name, quantity, amount) in reports.iter().flat_map(|report| &report.items.0) {
+        let (total_quantity, total_amount) = totals_by_name.entry(name).or_default();
+        *total_quantity += quantity;
+        *total_amount += amount;
     }
     let mut items: Vec<_> = totals_by_name
         .into_iter()

@@ -56,7 +56,7 @@ pub async fn load_linked_shops(state: &AppState, account_id: Uuid) -> ApiResult<
         .await?;
     let (snapshots, roles): (Vec<_>, Vec<_>) =
         rows.into_iter().map(|row| (row.snapshot, row.role)).unzip();
-    let summaries = compute_summaries(state, snapshots).await?;
+    let summaries = compute_summaries(&state.database, snapshots, state.clock.now()).await?;
     Ok(summaries
         .into_iter()
         .zip(roles)

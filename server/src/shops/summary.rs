@@ -1,7 +1,7 @@
 //! The summary of a shop: the body of `shop:state` and of a chain overview card.
 
 use chrono::{DateTime, NaiveDate, SecondsFormat, Utc};
-use sea_orm::{DbErr, FromQueryResult};
+use sea_orm::{DatabaseConnection, DbErr, FromQueryResult};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -11,7 +11,6 @@ use super::summary_query::{StoredFigures, load_figures};
 use crate::database::build_statement;
 use crate::entities::daily_report::RevenueByHour;
 use crate::entities::shop::{self, TopicVersions};
-use crate::state::AppState;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -84,28 +83,29 @@ pub struct ShopSnapshot {
 
 /// Shops that no longer exist are left out.
 pub async fn load_summaries(
-    state: &AppState,
+    database: &DatabaseConnection,
     shop_ids: Vec<Uuid>,
+    now: DateTime<Utc>,
 ) -> Result<Vec<ShopSummary>, DbErr> {
     let sql = "SELECT *, statement_timestamp() AS read_at FROM shop WHERE id = ANY ($1)";
     let statement = build_statement(sql, [shop_ids.into()]);
     let snapshots = ShopSnapshot::find_by_statement(statement)
-        .all(&state.database)
+        .all(database)
         .await?;
-    compute_summaries(state, snapshots).await
+    compute_summaries(database, snapshots, now).await
 }
 
 /// Returns one summary for each snapshot, in the same order.
 pub async fn compute_summaries(
-    state: &AppState,
+    database: &DatabaseConnection,
     snapshots: Vec<ShopSnapshot>,
+    now: DateTime<Utc>,
 ) -> Result<Vec<ShopSummary>, DbErr> {
-    let now = state.clock.now();
     let clocks: Vec<_> = snapshots
         .iter()
         .map(|snapshot| (snapshot.shop.id, ShopClock::new(&snapshot.shop, now)))
         .collect();
-    let figures = load_figures(&state.database, &clocks, now).await?;
+    let figures = load_figures(database, &clocks, now).await?;
     let inputs = snapshots.into_iter().zip(clocks).zip(figures);
     Ok(inputs
         .map(|((snapshot, (_, clock)), figures)| build_summary(snapshot, &clock, figures))

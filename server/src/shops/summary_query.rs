@@ -1,25 +1,34 @@
 //! Reads the stored figures behind any number of summaries in one statement.
 
+use std::sync::LazyLock;
+
 use chrono::{DateTime, NaiveDate, Utc};
 use sea_orm::{DatabaseConnection, DbErr, FromJsonQueryResult, FromQueryResult};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::shop_clock::ShopClock;
-use crate::database::build_statement;
+use crate::database::{build_lookup_sql, build_statement};
 use crate::entities::daily_report::RevenueByHour;
 use crate::entities::rejected_change;
 use crate::tables::time_charge::SessionTimer;
 
 /// Today's sales come from `daily_report`. The only invoices read are one hour's, from last week.
-const FIGURES_SQL: &str = "
+static FIGURES_SQL: LazyLock<String> = LazyLock::new(|| {
+    let open_sessions = build_lookup_sql(
+        "table_session",
+        "request.shop_id",
+        "id",
+        "tables.session_ids",
+    );
+    format!("
     SELECT
         tables.table_count, tables.occupied_table_count, tables.awaiting_payment_table_count,
         coalesce(sessions.item_total, 0)::bigint AS unpaid_item_total,
         coalesce(sessions.timers, '[]') AS timers,
         coalesce(today.revenue, 0) AS revenue,
         coalesce(today.invoice_count, 0) AS invoice_count,
-        coalesce(today.revenue_by_hour, '{}') AS revenue_by_hour,
+        coalesce(today.revenue_by_hour, '{{}}') AS revenue_by_hour,
         coalesce(today.item_cancel_count, 0) AS item_cancel_count,
         coalesce(today.invoice_edit_count, 0) AS invoice_edit_count,
         coalesce(today.invoice_delete_count, 0) AS invoice_delete_count,
@@ -41,19 +50,20 @@ const FIGURES_SQL: &str = "
         SELECT count(*) AS table_count,
                count(*) FILTER (WHERE state <> 'free') AS occupied_table_count,
                count(*) FILTER (WHERE state = 'awaiting_payment') AS awaiting_payment_table_count,
-               array_agg(session_id) FILTER (WHERE session_id IS NOT NULL) AS session_ids
+               array_agg(DISTINCT session_id) FILTER (WHERE session_id IS NOT NULL) AS session_ids
         FROM dining_table WHERE shop_id = request.shop_id
     ) tables
     CROSS JOIN LATERAL (
         SELECT sum(item_total) AS item_total,
                json_agg(json_build_array(opened_at, closed_at, hourly_rate))
                    FILTER (WHERE hourly_rate > 0) AS timers
-        FROM table_session WHERE shop_id = request.shop_id AND id = ANY (tables.session_ids)
+        FROM {open_sessions}
     ) sessions
     LEFT JOIN LATERAL (
         SELECT * FROM daily_report WHERE shop_id = request.shop_id AND day = request.day LIMIT 1
     ) today ON true
-    ORDER BY request.index";
+    ORDER BY request.index")
+});
 
 #[derive(Clone, Serialize, Deserialize, FromJsonQueryResult)]
 pub struct SessionTimers(pub Vec<SessionTimer>);
@@ -99,7 +109,7 @@ pub async fn load_figures(
         last_week_times.into(),
         (now - rejected_change::RETENTION).into(),
     ];
-    StoredFigures::find_by_statement(build_statement(FIGURES_SQL, values))
+    StoredFigures::find_by_statement(build_statement(FIGURES_SQL.as_str(), values))
         .all(database)
         .await
 }

@@ -10,6 +10,7 @@ use utoipa_axum::routes;
 use super::schemas::{Table, TableDetail, TableList, compute_session_charge, is_merged};
 use super::time_charge::SessionTimer;
 use crate::access::{AuthorizedShop, ShopPath, ShopRecordPath};
+use crate::database::{build_lookup_sql, build_statement};
 use crate::entities::dining_table::{self, TableState};
 use crate::entities::table_session;
 use crate::error::{ApiError, ApiResult};
@@ -43,9 +44,15 @@ async fn list_tables(
         .iter()
         .filter_map(|table| table.session_id.clone())
         .collect();
+    let sql = format!(
+        "SELECT table_session.* FROM {}",
+        build_lookup_sql("table_session", "$1", "id", "$2::text[]")
+    );
     let sessions = table_session::Entity::find()
-        .filter(table_session::Column::ShopId.eq(authorized.shop.id))
-        .filter(table_session::Column::Id.eq_any(session_ids))
+        .from_raw_sql(build_statement(
+            sql,
+            [authorized.shop.id.into(), session_ids.into()],
+        ))
         .all(&state.database)
         .await?;
 

@@ -208,8 +208,8 @@ async fn job_on_two_instances_builds_the_item_reports_of_a_locked_shop() {
         .await
         .unwrap();
     assert_eq!(
-        rows.into_iter().map(|row| row.amounts).collect::<Vec<_>>(),
-        [[1000]]
+        rows.into_iter().map(|row| row.items.0).collect::<Vec<_>>(),
+        [[("Cà phê".to_owned(), 1000, 1000)]]
     );
 }
 

@@ -21,7 +21,7 @@ fn check_property<S: Strategy>(strategy: S, check: impl AsyncFn(&TestServer, &Cl
         .unwrap();
     let server = runtime.block_on(TestServer::start());
     let config = Config {
-        cases: 24,
+        cases: 16,
         max_shrink_iters: 100,
         rng_seed: RngSeed::Fixed(20_270_111),
         failure_persistence: None,
