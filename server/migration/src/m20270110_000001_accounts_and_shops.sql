@@ -30,6 +30,7 @@ CREATE TABLE shop (
     pending_change_count bigint      NOT NULL DEFAULT 0,
     version              bigint      NOT NULL DEFAULT 0,
     topic_versions       jsonb       NOT NULL DEFAULT '{}',
+    floor_totals         jsonb       NOT NULL DEFAULT '{}',
     created_at           timestamptz NOT NULL
 ) WITH (fillfactor = 50);
 

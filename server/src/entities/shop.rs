@@ -3,6 +3,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::rejected_change::RejectedChange;
+use crate::tables::floor_totals::FloorTotals;
 
 #[derive(Clone, Debug, PartialEq, Eq, DeriveEntityModel, Serialize, Deserialize)]
 #[sea_orm(table_name = "shop")]
@@ -27,6 +28,8 @@ pub struct Model {
     pub version: i64,
     #[sea_orm(column_type = "JsonBinary")]
     pub topic_versions: TopicVersions,
+    #[sea_orm(column_type = "JsonBinary")]
+    pub floor_totals: FloorTotals,
     pub created_at: DateTimeUtc,
 }
 

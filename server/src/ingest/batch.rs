@@ -4,9 +4,7 @@ use std::collections::BTreeSet;
 
 use chrono::{DateTime, NaiveDate, Utc};
 
-use super::changes::{
-    Change, InventoryItemRecord, MemberRecord, MemberTransactionRecord, ShopRecord,
-};
+use super::changes::{Change, ShopRecord};
 use super::load::StoredRecords;
 use super::parse::{ParsedChange, ParsedChanges, Rejection};
 use super::record_set::RecordSet;
@@ -17,9 +15,9 @@ use crate::entities::{
     activity, daily_report, dining_table, inventory_item, invoice, invoice_revision, member,
     member_transaction, rejected_change, shop, table_session,
 };
-use crate::members::search::normalize_for_search;
 use crate::notifications::queue::Alert;
 use crate::shops::shop_clock::ShopClock;
+use crate::tables::floor_totals::FloorTotals;
 
 /// What an agent's request says about its connection.
 #[derive(Clone, Copy)]
@@ -59,6 +57,7 @@ impl Batch {
     /// Applies `parsed` to `stored`, in array order.
     pub fn apply(stored: StoredRecords, contact: Contact, parsed: &ParsedChanges) -> Self {
         let mut batch = Self::new(stored, contact);
+        let floor_before = batch.compute_loaded_floor_totals();
         for (index, change) in parsed.changes.iter().enumerate() {
             match change
                 .result
@@ -74,6 +73,11 @@ impl Batch {
             changes_hash: parsed.hash.clone(),
             rejected_changes: batch.rejected_changes.clone(),
         });
+        let floor_after = batch.compute_loaded_floor_totals();
+        batch
+            .shop
+            .floor_totals
+            .replace_part(floor_before, floor_after);
         batch.update_topic_versions();
         batch
     }
@@ -167,64 +171,6 @@ impl Batch {
         }
     }
 
-    fn apply_inventory_item(&mut self, record: InventoryItemRecord) {
-        let id = record.id.0;
-        let stored = self.inventory_items.get(&id);
-        let was_low = stored.is_some_and(|item| item.is_low);
-        let mut low_alert_day = stored.and_then(|item| item.low_alert_day);
-        let is_low = record.on_hand.0 < record.min_level.0;
-
-        let day = self.get_clock().get_shift_day(record.updated_at.0);
-        if is_low && !was_low && low_alert_day != Some(day) {
-            low_alert_day = Some(day);
-            self.add_alert(
-                NotificationType::LowStock,
-                format!("inventory:{id}"),
-                record.updated_at.0,
-            );
-        }
-        let item = inventory_item::Model {
-            shop_id: self.shop.id,
-            id: id.clone(),
-            name: record.name.0,
-            unit: record.unit.0,
-            on_hand: record.on_hand.0,
-            min_level: record.min_level.0,
-            is_low,
-            low_alert_day,
-            updated_at: record.updated_at.0,
-        };
-        self.inventory_items.save(id, item);
-    }
-
-    fn apply_member(&mut self, record: MemberRecord) {
-        let member = member::Model {
-            shop_id: self.shop.id,
-            id: record.id.0,
-            search_name: normalize_for_search(&record.name.0),
-            name: record.name.0,
-            visits: record.visits.0.into(),
-            spent: record.spent.0,
-            points: record.points.0,
-            last_visit_at: record.last_visit_at.map(|time| time.0),
-        };
-        self.members.save(member.id.clone(), member);
-    }
-
-    fn apply_member_transaction(&mut self, record: MemberTransactionRecord) {
-        let transaction = member_transaction::Model {
-            shop_id: self.shop.id,
-            id: record.id.0,
-            member_id: record.member_id.0,
-            invoice_id: record.invoice_id.map(|id| id.0),
-            amount: record.amount.0,
-            points_delta: record.points_delta.0,
-            at: record.at.0,
-        };
-        self.member_transactions
-            .save(transaction.id.clone(), transaction);
-    }
-
     fn record_rejection(&mut self, index: usize, change: &ParsedChange, rejection: Rejection) {
         let Rejection { code, message } = rejection;
         let row = rejected_change::Model {
@@ -248,6 +194,10 @@ impl Batch {
         if let Some(record_key) = self.rejected_record_keys.take(record_key) {
             self.rejections.remove(record_key);
         }
+    }
+
+    fn compute_loaded_floor_totals(&self) -> FloorTotals {
+        FloorTotals::compute(self.tables.iter(), self.sessions.iter())
     }
 
     fn update_topic_versions(&mut self) {

@@ -7,7 +7,9 @@
 
 pub mod agent;
 mod apply_activity;
+mod apply_inventory;
 mod apply_invoice;
+mod apply_member;
 mod apply_table;
 mod batch;
 pub mod changes;

@@ -97,7 +97,7 @@ impl<'a> GroupStatement<'a> {
                      last_batch = sent.last_batch, last_sync_at = sent.last_sync_at,
                      clock_offset_seconds = sent.clock_offset_seconds,
                      pending_change_count = sent.pending_change_count, version = sent.version,
-                     topic_versions = sent.topic_versions
+                     topic_versions = sent.topic_versions, floor_totals = sent.floor_totals
                  FROM jsonb_populate_recordset(NULL::shop, {shops}) sent
                  WHERE shop.id = ANY ({shop_ids}) AND shop.id = sent.id
                    AND shop.agent_key_hash = sent.agent_key_hash

@@ -123,12 +123,14 @@ fn build_summary(
 ) -> ShopSummary {
     let current_hour = clock.get_shift_hour(clock.get_shop_time());
     let shift_day_ends_at = clock.get_rollover_time();
-    let timers = figures.timers.0;
-    let time_charges = timers
-        .iter()
+    let floor = shop.floor_totals;
+    let time_charges = floor
+        .timers
+        .values()
         .map(|timer| timer.compute_charge(clock.get_charge_time()).amount);
-    let expires_at = timers
-        .iter()
+    let expires_at = floor
+        .timers
+        .values()
         .filter_map(|timer| timer.get_next_charge_time(clock))
         .chain(clock.get_online_deadline())
         .fold(shift_day_ends_at, DateTime::min);
@@ -169,12 +171,12 @@ fn build_summary(
         shift_day: clock.get_current_shift_day(),
         shift_day_ends_at,
         current_hour,
-        table_count: figures.table_count,
-        occupied_table_count: figures.occupied_table_count,
-        awaiting_payment_table_count: figures.awaiting_payment_table_count,
+        table_count: floor.table_count,
+        occupied_table_count: floor.occupied_count,
+        awaiting_payment_table_count: floor.awaiting_payment_count,
         revenue: figures.revenue,
         invoice_count: figures.invoice_count,
-        unpaid_amount: time_charges.fold(figures.unpaid_item_total, i64::saturating_add),
+        unpaid_amount: time_charges.fold(floor.item_total, i64::saturating_add),
         revenue_by_hour: figures.revenue_by_hour,
         last_week,
         item_cancel_count: figures.item_cancel_count,

@@ -1,34 +1,20 @@
 //! Reads the stored figures behind any number of summaries in one statement.
 
-use std::sync::LazyLock;
-
 use chrono::{DateTime, NaiveDate, Utc};
-use sea_orm::{DatabaseConnection, DbErr, FromJsonQueryResult, FromQueryResult};
-use serde::{Deserialize, Serialize};
+use sea_orm::{DatabaseConnection, DbErr, FromQueryResult};
 use uuid::Uuid;
 
 use super::shop_clock::ShopClock;
-use crate::database::{build_lookup_sql, build_statement};
+use crate::database::build_statement;
 use crate::entities::daily_report::RevenueByHour;
 use crate::entities::rejected_change;
-use crate::tables::time_charge::SessionTimer;
 
 /// Today's sales come from `daily_report`. The only invoices read are one hour's, from last week.
-static FIGURES_SQL: LazyLock<String> = LazyLock::new(|| {
-    let open_sessions = build_lookup_sql(
-        "table_session",
-        "request.shop_id",
-        "id",
-        "tables.session_ids",
-    );
-    format!("
+const FIGURES_SQL: &str = "
     SELECT
-        tables.table_count, tables.occupied_table_count, tables.awaiting_payment_table_count,
-        coalesce(sessions.item_total, 0)::bigint AS unpaid_item_total,
-        coalesce(sessions.timers, '[]') AS timers,
         coalesce(today.revenue, 0) AS revenue,
         coalesce(today.invoice_count, 0) AS invoice_count,
-        coalesce(today.revenue_by_hour, '{{}}') AS revenue_by_hour,
+        coalesce(today.revenue_by_hour, '{}') AS revenue_by_hour,
         coalesce(today.item_cancel_count, 0) AS item_cancel_count,
         coalesce(today.invoice_edit_count, 0) AS invoice_edit_count,
         coalesce(today.invoice_delete_count, 0) AS invoice_delete_count,
@@ -46,36 +32,13 @@ static FIGURES_SQL: LazyLock<String> = LazyLock::new(|| {
         ) AS rejected_change_count
     FROM unnest($1::uuid[], $2::date[], $3::integer[], $4::timestamptz[])
         WITH ORDINALITY AS request (shop_id, day, hour, last_week_time, index)
-    CROSS JOIN LATERAL (
-        SELECT count(*) AS table_count,
-               count(*) FILTER (WHERE state <> 'free') AS occupied_table_count,
-               count(*) FILTER (WHERE state = 'awaiting_payment') AS awaiting_payment_table_count,
-               array_agg(DISTINCT session_id) FILTER (WHERE session_id IS NOT NULL) AS session_ids
-        FROM dining_table WHERE shop_id = request.shop_id
-    ) tables
-    CROSS JOIN LATERAL (
-        SELECT sum(item_total) AS item_total,
-               json_agg(json_build_array(opened_at, closed_at, hourly_rate))
-                   FILTER (WHERE hourly_rate > 0) AS timers
-        FROM {open_sessions}
-    ) sessions
     LEFT JOIN LATERAL (
         SELECT * FROM daily_report WHERE shop_id = request.shop_id AND day = request.day LIMIT 1
     ) today ON true
-    ORDER BY request.index")
-});
-
-#[derive(Clone, Serialize, Deserialize, FromJsonQueryResult)]
-pub struct SessionTimers(pub Vec<SessionTimer>);
+    ORDER BY request.index";
 
 #[derive(FromQueryResult)]
 pub struct StoredFigures {
-    pub table_count: i64,
-    pub occupied_table_count: i64,
-    pub awaiting_payment_table_count: i64,
-    pub unpaid_item_total: i64,
-    /// One for each open session with an hourly rate.
-    pub timers: SessionTimers,
     pub revenue: i64,
     pub invoice_count: i64,
     pub revenue_by_hour: RevenueByHour,
@@ -109,7 +72,7 @@ pub async fn load_figures(
         last_week_times.into(),
         (now - rejected_change::RETENTION).into(),
     ];
-    StoredFigures::find_by_statement(build_statement(FIGURES_SQL.as_str(), values))
+    StoredFigures::find_by_statement(build_statement(FIGURES_SQL, values))
         .all(database)
         .await
 }

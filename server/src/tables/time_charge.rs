@@ -10,7 +10,7 @@ const BLOCK_MINUTES: i64 = 15;
 const ROUNDING_UNIT: i128 = 1000;
 
 /// The fields of a session that its charge depends on. Times are shop time.
-#[derive(Clone, Serialize, Deserialize)]
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize)]
 pub struct SessionTimer {
     opened_at: DateTime<Utc>,
     closed_at: Option<DateTime<Utc>>,

@@ -3,6 +3,7 @@
 use futures_util::future::join_all;
 use quanlive_server::shops::provisioning::rotate_agent_key;
 use reqwest::Method;
+use sea_orm::ConnectionTrait;
 use serde_json::json;
 
 use crate::support::assert_fields;
@@ -188,6 +189,53 @@ async fn rotated_key_replaces_the_old_one_and_keeps_the_sequence() {
         .assert_error(401, "agent_key_invalid");
     shop.agent = shop.agent.with_token(&credentials.agent_key);
     assert_eq!(shop.send_heartbeat(0).await.body["nextSequence"], 2);
+}
+
+#[tokio::test]
+async fn batches_of_many_shops_at_once_each_get_their_own_result() {
+    let (server, first_shop) = start_shop().await;
+    let shops = join_all((0..9).map(|_| server.create_linked_shop(&first_shop.owner))).await;
+    // Every third shop sends a sequence that is not due.
+    let requests = (0..).zip(&shops).map(async |(index, shop)| {
+        let sequence = if index % 3 == 0 { 5 } else { 1 };
+        shop.send_batch(sequence, &[build_invoice("I1", index, json!({}))])
+            .await
+            .status
+    });
+    assert_eq!(
+        join_all(requests).await,
+        [409, 200, 200, 409, 200, 200, 409, 200, 200]
+    );
+
+    let revenues = join_all(
+        shops
+            .iter()
+            .map(async |shop| shop.read("sales").await["revenue"].take()),
+    )
+    .await;
+    assert_eq!(revenues, [0, 1, 2, 0, 4, 5, 0, 7, 8]);
+}
+
+#[tokio::test]
+async fn batch_that_the_database_refuses_does_not_fail_other_shops() {
+    let (server, first_shop) = start_shop().await;
+    let shops = join_all((0..9).map(|_| server.create_linked_shop(&first_shop.owner))).await;
+    server
+        .state
+        .database
+        .execute_unprepared("ALTER TABLE invoice ADD CHECK (total <> 7)")
+        .await
+        .unwrap();
+
+    let requests = (0..).zip(&shops).map(async |(total, shop)| {
+        shop.send_batch(1, &[build_invoice("I1", total, json!({}))])
+            .await
+            .status
+    });
+    assert_eq!(
+        join_all(requests).await,
+        [200, 200, 200, 200, 200, 200, 200, 500, 200]
+    );
 }
 
 #[tokio::test]

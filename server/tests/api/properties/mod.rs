@@ -9,6 +9,7 @@ use proptest::test_runner::{Config, RngSeed, TestRunner};
 use serde_json::{Value, json};
 
 use self::history::{generate_history, get_day};
+use crate::support::assert_fields;
 use crate::support::client::Client;
 use crate::support::server::TestServer;
 use crate::support::shop::TestShop;
@@ -102,6 +103,41 @@ fn any_split_into_batches_with_any_retries_gives_the_figures_of_a_clean_run() {
 }
 
 #[test]
+fn summary_equals_the_totals_of_its_tables() {
+    check_property(generate_history(), async |server, owner, history| {
+        let shop = server.create_linked_shop(owner).await;
+        for changes in history.chunks(3) {
+            shop.try_sync(changes).await;
+        }
+
+        let list = shop.read("tables").await;
+        let tables = list["items"].as_array().unwrap();
+        let count_tables = |state: &str| {
+            tables
+                .iter()
+                .filter(|table| table["state"] == state)
+                .count()
+        };
+        let subtotals_by_session: BTreeMap<_, _> = tables
+            .iter()
+            .map(|table| {
+                (
+                    table["sessionId"].as_str(),
+                    table["subtotal"].as_i64().unwrap(),
+                )
+            })
+            .collect();
+        let expected = json!({
+            "tableCount": tables.len(),
+            "occupiedTableCount": tables.len() - count_tables("free"),
+            "awaitingPaymentTableCount": count_tables("awaiting_payment"),
+            "unpaidAmount": subtotals_by_session.values().sum::<i64>(),
+        });
+        assert_fields(&shop.read_summary().await, expected);
+    });
+}
+
+#[test]
 fn any_report_equals_the_figures_computed_from_its_invoices() {
     check_property(
         (generate_history(), 8..=11_u32, 0..3_u32),
@@ -132,7 +168,7 @@ fn any_report_equals_the_figures_computed_from_its_invoices() {
                         && (from.clone()..=to.clone()).contains(&get_day(invoice))
                 })
                 .collect();
-            crate::support::assert_fields(&shop.read(&resource).await, compute_report(&invoices));
+            assert_fields(&shop.read(&resource).await, compute_report(&invoices));
         },
     );
 }
