@@ -7,6 +7,8 @@ const getPages = (data) => data.pages ?? [data];
 
 /** Shares unchanged rows by id. The default sharing is by index, which a prepended row defeats. */
 export function shareUnchangedRows(held, received) {
+  // Placeholder data passes through on every render; a new object would start another render.
+  if (held === received) return held;
   if (!held || !getPages(received)[0]?.items?.[0]?.id) return replaceEqualDeep(held, received);
 
   const heldPages = getPages(held);
