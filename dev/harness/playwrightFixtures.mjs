@@ -26,11 +26,14 @@ export const test = baseTest.extend({
     WORKER_SCOPE,
   ],
 
+  /** A file that sets this gets a server of its own, with `backend.databaseProxy`. */
+  hasDatabaseProxy: [false, { ...WORKER_SCOPE, option: true }],
+
   backend: [
-    async ({ preview }, provide) => {
+    async ({ preview, hasDatabaseProxy }, provide) => {
       const backend = await startTemporaryBackend({
         binaryPath: process.env.SERVER_BINARY,
-        hasDatabaseProxy: true,
+        hasDatabaseProxy,
         environment: { CORS_ALLOWED_ORIGINS: preview.url, DATABASE_POOL_SIZE: '6' },
       });
       await provide(backend);
@@ -61,7 +64,7 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     await provide(new AppDriver(page, preview.url, locale.slice(0, 2)));
     apiProxy.connect();
-    backend.databaseProxy.connect();
+    backend.databaseProxy?.connect();
     baseTest.expect(pageErrors).toEqual([]);
   },
 

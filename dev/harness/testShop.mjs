@@ -1,6 +1,7 @@
 import { Agent } from '../simulator/agent.mjs';
 import { linkShop } from './apiClient.mjs';
 import { buildShopChange } from './changes.mjs';
+import { runQuery } from './database.mjs';
 
 const HOUR_MS = 3_600_000;
 
@@ -14,7 +15,7 @@ function findEveningTimezone() {
   return { hoursAhead, name: `Etc/GMT${hoursAhead > 0 ? '-' : '+'}${Math.abs(hoursAhead)}` };
 }
 
-const EVENING_TIMEZONE = findEveningTimezone();
+export const EVENING_TIMEZONE = findEveningTimezone();
 
 /** The shift day of a test shop, `daysAgo` days before the current one, as YYYY-MM-DD. */
 export function getShiftDay(daysAgo = 0) {
@@ -46,4 +47,33 @@ export async function createTestShop(
   if (owner) await linkShop(owner, agent);
   const id = credentials.shopId;
   return { id, name, agent, agentKey: credentials.agentKey, path: `/v1/shops/${id}`, sendChanges };
+}
+
+// The server has no way to set its clock, so these functions move stored times back instead.
+
+export async function agePairingCode({ databaseName }, shop, minutes) {
+  await runQuery(
+    databaseName,
+    'UPDATE pairing_code SET expires_at = expires_at - make_interval(mins => $2) WHERE shop_id = $1',
+    [shop.id, minutes],
+  );
+}
+
+export async function ageLastSync({ databaseName }, shop, seconds) {
+  await runQuery(
+    databaseName,
+    'UPDATE shop SET last_sync_at = last_sync_at - make_interval(secs => $2) WHERE id = $1',
+    [shop.id, seconds],
+  );
+}
+
+/** A server reports no shop as stopped until it has itself been running for 10 minutes. */
+export async function ageServerStart({ databaseName }, minutes) {
+  await runQuery(
+    databaseName,
+    `INSERT INTO service_uptime (started_at, checked_at)
+     VALUES (now() - make_interval(mins => $1), now())
+     ON CONFLICT (id) DO UPDATE SET started_at = excluded.started_at`,
+    [minutes],
+  );
 }

@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { createRandom } from './random.mjs';
 
+/** The other members show their initials. */
+const MEMBER_PHOTO_INDEXES = [0, 1, 3, 4, 7, 9];
 const BACKGROUND_COLORS = ['#FFD9B8', '#CDE8FF', '#D9F2DC', '#F6D5EC', '#FFF0B3', '#DDD9FF'];
 const SHIRT_COLORS = ['#D9534F', '#2F7DD1', '#2E9E6B', '#7A4FC9', '#E08A1E', '#33415C'];
 const SKIN_COLORS = ['#F5CBA7', '#EBB78F', '#D9A273'];
@@ -17,7 +19,7 @@ function renderPng(shapes, [topColor, bottomColor = topColor]) {
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
 
-export function drawShopLogo({ colors, shapes }) {
+function drawShopLogo({ colors, shapes }) {
   return renderPng(`<g fill="#FFF" stroke="#FFF" stroke-width="4">${shapes}</g>`, colors);
 }
 
@@ -35,4 +37,11 @@ export function drawPortrait(seed) {
     <path d="M43 46v2M57 46v2" stroke="#2B211D" stroke-width="3"/>
     <path d="M44 56q6 5 12 0" fill="none" stroke="#A8503F" stroke-width="2"/>`;
   return renderPng(shapes, [random.pickItem(BACKGROUND_COLORS)]);
+}
+
+export async function uploadPhotos(agent, { logo }, members) {
+  if (logo) await agent.uploadShopPhoto(await drawShopLogo(logo));
+  for (const { id, name } of MEMBER_PHOTO_INDEXES.map((index) => members[index])) {
+    await agent.uploadMemberPhoto(id, await drawPortrait(name));
+  }
 }

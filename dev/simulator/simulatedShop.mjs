@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import pWaitFor from 'p-wait-for';
 import { Agent } from './agent.mjs';
-import { drawPortrait, drawShopLogo } from './photos.mjs';
+import { uploadPhotos } from './photos.mjs';
 import { PointOfSale } from './pointOfSale.mjs';
 import { DAY_MS } from './time.mjs';
 
 const TICK_INTERVAL_MS = 1_000;
 /** History is queued in slices, which keeps the stored queue small. */
 const HISTORY_SLICE_MS = 5 * DAY_MS;
-const MEMBER_PHOTO_INDEXES = [0, 1, 3, 4, 7, 9];
 
 /** A point of sale and its agent. */
 export class SimulatedShop {
@@ -50,7 +49,9 @@ export class SimulatedShop {
       await pWaitFor(() => this.agent.state.queue.length === 0);
     } while (sliceEndTime < Date.now());
 
-    if (!installation.hasPhotos) await this.#uploadPhotos();
+    if (!installation.hasPhotos) {
+      await uploadPhotos(this.agent, this.profile, this.#pointOfSale.members);
+    }
     installation.hasPhotos = true;
     this.#timer = setInterval(() => this.#advanceTo(Date.now()), TICK_INTERVAL_MS);
   }
@@ -80,13 +81,5 @@ export class SimulatedShop {
     const changes = this.#pointOfSale.advanceTo(time);
     this.#installation.queuedUntil = time;
     if (changes.length > 0) this.agent.enqueueChanges(changes);
-  }
-
-  async #uploadPhotos() {
-    if (this.profile.logo) await this.agent.uploadShopPhoto(await drawShopLogo(this.profile.logo));
-    for (const index of MEMBER_PHOTO_INDEXES) {
-      const { id, name } = this.#pointOfSale.members[index];
-      await this.agent.uploadMemberPhoto(id, await drawPortrait(name));
-    }
   }
 }
