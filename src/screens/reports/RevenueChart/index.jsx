@@ -10,15 +10,14 @@ import useStyles from './styles';
 
 function useBars(days) {
   const { t } = useTranslation();
-  const { formatDay, formatDayRange, formatMoney } = useFormat();
+  const { formatDay, formatMoney } = useFormat();
   return useMemo(() => {
     const { unit, periods } = groupDays(days);
     const dayStyle = days.length <= 7 ? 'weekdayShort' : 'short';
     const bars = periods.map(({ from, to, revenue, invoiceCount }) => {
-      const period =
-        unit === 'day'
-          ? `${formatDay(from, 'weekdayShort')}, ${formatDay(from)}`
-          : formatDayRange(from, to);
+      const start =
+        from === to ? `${formatDay(from, 'weekdayShort')},` : `${formatDay(from, 'short')} –`;
+      const period = `${start} ${formatDay(to)}`;
       const invoices = t('shop.invoiceCount', { count: invoiceCount });
       return {
         from,
@@ -30,7 +29,7 @@ function useBars(days) {
       };
     });
     return { unit, bars };
-  }, [days, formatDay, formatDayRange, formatMoney, t]);
+  }, [days, formatDay, formatMoney, t]);
 }
 
 /** Revenue by day, week or month. The arrows select a bar that is too narrow to tap. */
@@ -68,12 +67,14 @@ export function RevenueChart({ days }) {
           <Text variant="small" color="textSecondary" align="center">
             {selectedBar.period}
           </Text>
-          <Text variant="caption" color="textSecondary" align="center">
+          <View style={styles.selectionFigures}>
             <Text isTabular variant="bodyStrong">
               {formatMoney(selectedBar.revenue)}
             </Text>
-            {` · ${selectedBar.invoices}`}
-          </Text>
+            <Text variant="caption" color="textSecondary">
+              {selectedBar.invoices}
+            </Text>
+          </View>
         </View>
         {renderArrow('chevron-forward', 'next', selectedIndex + 1)}
       </View>

@@ -18,5 +18,12 @@ export default createStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.background,
   },
   selectionTexts: { flex: 1, paddingVertical: 6 },
+  selectionFigures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
   disabled: { opacity: 0.3 },
 }));

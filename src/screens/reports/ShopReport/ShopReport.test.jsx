@@ -174,7 +174,7 @@ describe('the chart', () => {
     await press(/^Tue, 5 Jan/);
 
     expect(screen.getByTestId('chart-selection')).toHaveTextContent(
-      'Tue, 5 Jan 20272,000,000 ₫ · 10 invoices',
+      'Tue, 5 Jan 20272,000,000 ₫10 invoices',
     );
   });
 

@@ -13,7 +13,8 @@ export function useActivityFeed(shopId, filter, targetId) {
   const resource = usePagedResource(getActivitiesResource(shopId, { ...filter, untilId }));
 
   if (targetId && location.targetId !== targetId && resource.isCurrent) {
-    setLocation({ targetId, isOnLaterPage: !resource.items.some(({ id }) => id === targetId) });
+    const isOnLaterPage = !resource.data.items.some(({ id }) => id === targetId);
+    setLocation({ targetId, isOnLaterPage });
   }
   const isTargetMissing = isAnchored && resource.error?.code === 'not_found';
   return { resource, isAnchored, isTargetMissing };

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import {
   CardSegment,
   ConnectionBanner,
@@ -56,7 +56,10 @@ function useScrollToTarget(listRef, targetIndex, isCurrent) {
   useEffect(() => {
     if (!isLoaded || targetIndex < 0 || isFinished.current) return;
     isFinished.current = isCurrent;
-    listRef.current.scrollToIndex({ index: targetIndex, viewPosition: 0.3 });
+    const scrollToTarget = () =>
+      listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.3 });
+    // The first offset comes from estimated row heights, and the second from measured ones.
+    scrollToTarget().then(scrollToTarget);
   }, [isCurrent, isLoaded, listRef, targetIndex]);
   return () => setIsLoaded(true);
 }
@@ -125,7 +128,7 @@ export function ResourceList({
           onEndReached={resource.loadMore}
           onEndReachedThreshold={1}
           automaticallyAdjustKeyboardInsets
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={Keyboard.dismiss}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={
             <>

@@ -67,7 +67,13 @@ export const TableTile = memo(function TableTile({ shopId, table }) {
         {sessionId && state === 'occupied' ? (
           <View style={styles.line}>
             <Icon name="people" size={13} color="textSecondary" />
-            <Text isTabular variant="small" color="textSecondary" style={styles.lineText}>
+            <Text
+              isTabular
+              variant="small"
+              color="textSecondary"
+              align="center"
+              style={styles.lineText}
+            >
               {`${guestCount} · ${minutes}`}
             </Text>
           </View>
