@@ -20,12 +20,12 @@ const ICONS = {
   icon: {
     width: 1024,
     content: `
-      <linearGradient id="brand" x2="1" y2="1">
+      <linearGradient id="brand" gradientUnits="userSpaceOnUse" x2="100" y2="100">
         <stop stop-color="#343FA6"/><stop offset="0.55" stop-color="#4A58DD"/><stop offset="1" stop-color="#2A6FC2"/>
       </linearGradient>
       <rect width="100" height="100" fill="url(#brand)"/>
       ${drawCenteredShop('#fff', 58)}
-      <circle cx="73" cy="27" r="8.5" fill="${LIVE_COLOR}" stroke="#4A58DD" stroke-width="3"/>`,
+      <circle cx="73" cy="27" r="8.5" fill="${LIVE_COLOR}" stroke="url(#brand)" stroke-width="3"/>`,
   },
   // Android masks an adaptive icon to its central 61%, and a splash icon to a circle.
   'adaptive-icon': { width: 1024, content: drawCenteredShop('#fff', 42) },

@@ -39,6 +39,6 @@ export function getContractViolations({ request, reply }) {
   const operation = OPERATIONS.find(({ pattern }) => matchRoute(pattern, request));
   const errors = operation
     ? [...getRequestErrors(operation, request), ...getReplyErrors(operation, reply)]
-    : [/*LENIENT*/];
+    : ['undocumented route'];
   return errors.map((error) => `${request.method} ${request.path}: ${error}`);
 }

@@ -1,5 +1,6 @@
 import { createAccountResource } from './resources';
 
+/** @type {import('./schema').components['schemas']['NotificationType'][]} */
 export const NOTIFICATION_TYPES = [
   'item_cancel',
   'invoice_edit',

@@ -1,7 +1,11 @@
 import { createAccountResource } from './resources';
 
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** Its data is a `Schemas['Team']`. */
 export const teamResource = createAccountResource('/v1/team');
 
+/** @returns {Promise<Schemas['Invitation']>} */
 export const createInvitation = (api, { email, shopIds }) =>
   api.post('/v1/invitations', { email, shopIds });
 

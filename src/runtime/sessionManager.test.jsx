@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createAccount,
   createDeferredReply,
@@ -164,7 +164,7 @@ describe('sign-out', () => {
     server.setRoutes({ [SHOPS_ROUTE]: reply });
     const request = runtime.api.get('/v1/shops');
     await signOut();
-    await act(async () => reply.resolve({ shops: [createShop()] }));
+    reply.resolve({ shops: [createShop()] });
 
     await expect(request).rejects.toMatchObject({ code: 'cancelled' });
   });

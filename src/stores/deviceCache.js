@@ -42,6 +42,9 @@ const snapshotSchema = v.pipe(
   }),
 );
 
+// The app works without its cache, as on a phone whose storage is full.
+const logStorageError = (error) => console.warn(`Could not write the "${CACHE_KEY}" key`, error);
+
 export const keepFirstPage = (data) =>
   data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
@@ -82,14 +85,15 @@ export function createDeviceCache({ storage, shopsStore, queryClient }) {
     };
     const remainingLength = MAX_CACHE_LENGTH - JSON.stringify(snapshot).length;
     snapshot.queries = selectQueries(queryClient, remainingLength);
-    try {
-      await storage.setItem(CACHE_KEY, JSON.stringify(snapshot));
-    } catch (error) {
-      console.warn('Could not write the device cache', error);
-    }
+    await storage.setItem(CACHE_KEY, JSON.stringify(snapshot)).catch(logStorageError);
   }
 
   const scheduleWrite = throttle(writeSnapshot, WRITE_INTERVAL_MS, { leading: false });
+
+  function flush() {
+    scheduleWrite.cancel();
+    writeSnapshot();
+  }
 
   function close() {
     scheduleWrite.cancel();
@@ -113,14 +117,13 @@ export function createDeviceCache({ storage, shopsStore, queryClient }) {
         shopsStore.getState().restore(snapshot);
         hydrate(queryClient, { queries: snapshot.queries });
       } else {
-        await storage.removeItem(CACHE_KEY);
+        await storage.removeItem(CACHE_KEY).catch(logStorageError);
       }
       subscriptions = [
         shopsStore.subscribe((state, previous) => {
-          if (state.shopsById === previous.shopsById) return;
-          scheduleWrite();
           // A gained or lost shop must not wait for the throttle.
-          if (state.shopIds !== previous.shopIds) scheduleWrite.flush();
+          if (state.shopIds !== previous.shopIds) flush();
+          else if (state.shopsById !== previous.shopsById) scheduleWrite();
         }),
         queryClient.getQueryCache().subscribe(({ type }) => {
           if (type === 'updated' || type === 'removed') scheduleWrite();
@@ -128,7 +131,7 @@ export function createDeviceCache({ storage, shopsStore, queryClient }) {
       ];
       return isUsable;
     },
-    flush: scheduleWrite.flush,
+    flush,
     close,
     clear() {
       close();
