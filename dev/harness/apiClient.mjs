@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import http from 'node:http';
 import { create as createAxios } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 60_000;
+// Node's default agent has a 5 s socket timeout, which fires when a simulation blocks the thread.
+const httpAgent = new http.Agent({ keepAlive: true });
 
 export const DEFAULT_PASSWORD = 'quanlive-demo';
 
@@ -21,6 +24,7 @@ export function createApiClient(baseUrl, token) {
     baseURL: baseUrl,
     headers: token ? { authorization: `Bearer ${token}` } : {},
     timeout: REQUEST_TIMEOUT_MS,
+    httpAgent,
     maxRedirects: 0,
     proxy: false,
   });

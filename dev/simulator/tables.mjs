@@ -2,7 +2,7 @@ import { calculateLineTotal, createOrderLine, settleSession } from './billing.mj
 import { MINUTE_MS } from './time.mjs';
 
 const CANCELLATION_REASONS = ['khách đổi món', 'order nhầm', 'hết nguyên liệu', 'khách chờ lâu'];
-const CANCELLATION_PROBABILITY = 0.025;
+const CANCELLATION_PROBABILITY = 0.01;
 const MERGE_PROBABILITY = 0.06;
 
 export function createTables(shop) {

@@ -81,7 +81,7 @@ async function printInstructions({ expoPort, publicHost, apiUrl, shops, changedA
       : `${account.email} / ${account.password}`;
   console.log(`
 ${await qrCode.toString(phoneUrl, { type: 'terminal', small: true })}
-QuanLive is running. Ctrl-C stops it.
+QuanLive is running. Ctrl-C stops it. The app's first load takes a minute to bundle.
 
   Browser preview   http://localhost:${expoPort}
   Phone (Expo Go)   ${phoneUrl}, or scan the QR code
@@ -146,9 +146,7 @@ await runScript(async (addCleanup) => {
     await expo;
   });
 
-  console.log(
-    `Syncing the demo shops into ${databaseName}. The first start sends 90 days of sales.`,
-  );
+  console.log(`Syncing the demo shops into ${databaseName}. The first start takes about a minute.`);
   const shops = await Promise.all(
     [...CHAIN_PROFILES, UNLINKED_PROFILE].map(async (profile) => {
       const shop = await createShop(backend, stateDirectory, profile);

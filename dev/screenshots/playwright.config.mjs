@@ -1,0 +1,13 @@
+import { createPlaywrightConfig } from '../harness/playwrightConfig.mjs';
+
+const config = createPlaywrightConfig('screenshots');
+
+export default {
+  ...config,
+  testMatch: '*Scenes.mjs',
+  use: { ...config.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  projects: [
+    { name: 'vi', use: { locale: 'vi-VN' } },
+    { name: 'en', use: { locale: 'en-US' } },
+  ],
+};
