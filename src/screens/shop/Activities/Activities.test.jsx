@@ -51,6 +51,14 @@ describe('the feed', () => {
     expect(screen.getByText('VIP 1 · Bánh flan · Minh Thư')).toBeOnTheScreen();
   });
 
+  test('dates a row from after midnight, under the shift day before', async () => {
+    const activity = createActivity({ occurredAt: '2027-01-09T18:16:00Z', shiftDay: '2027-01-09' });
+    await renderTab('Activities', { routes: { [ACTIVITIES_ROUTE]: createPagedRoute([activity]) } });
+
+    expect(await screen.findByText('01:16, 10 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  });
+
   test('filters by type on the server', async () => {
     const app = await renderTab('Activities');
     await press('Deletions', 'radio');

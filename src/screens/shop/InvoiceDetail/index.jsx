@@ -24,7 +24,10 @@ function InvoiceFigures({ shopId, invoice }) {
       label={t(invoice.total < 0 ? 'invoice.refund' : 'invoice.total')}
       value={formatMoney(invoice.total)}
       stats={[
-        location && { label: t('shop.table'), value: location },
+        location && {
+          label: t(invoice.isTakeaway ? 'invoice.orderType' : 'shop.table'),
+          value: location,
+        },
         { label: t('shop.staff'), value: invoice.staffName || t('shop.unnamedStaff') },
         {
           label: t('invoice.paidAt'),

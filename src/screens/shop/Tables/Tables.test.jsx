@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { createShop, createShopState, press, SHOP_ID } from '../../../../dev/testing';
 import {
@@ -141,7 +141,8 @@ test('opens the session of a tile', async () => {
 
 test('goes back to Chain overview from any tab', async () => {
   const app = await renderTab('Tables');
-  await press('Members');
+  // A tab's role differs between iOS and Android.
+  fireEvent.press(await screen.findByLabelText('Members'));
   await screen.findByText('Nguyễn Thu Hà');
   await press('Back');
 
