@@ -24,7 +24,9 @@ async function takeStableScreenshot(page) {
 }
 
 export async function waitForData({ page, t }) {
-  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+  await expect(
+    page.getByRole('progressbar', { name: t('common.loading'), exact: true }),
+  ).toHaveCount(0);
 }
 
 /** Calls `handleRoute` for the app's requests whose path matches `pathPattern`. */
