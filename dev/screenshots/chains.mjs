@@ -14,7 +14,7 @@ const MONEY_FIELD_PATTERN =
 const NAME_FIELD_PATTERN = /^(name|area|itemName|staffName|note)$/;
 
 const VARIANTS = {
-  demo: { dayCount: 31, moneyFactor: 1, nameSuffix: '', emailSuffix: '' },
+  demo: { dayCount: 60, moneyFactor: 1, nameSuffix: '', emailSuffix: '' },
   long: {
     dayCount: 15,
     moneyFactor: 5_000,

@@ -4,8 +4,10 @@ import { linkShop, registerUser } from '../harness/apiClient.mjs';
 import {
   buildCancellationChange,
   buildInvoiceChange,
+  buildLine,
   buildSession,
   buildTableChange,
+  getTimestamp,
 } from '../harness/changes.mjs';
 import { openActivity, openStaffSummary, openTable } from './dataScreens.mjs';
 import { scene } from './scene.mjs';
@@ -40,7 +42,6 @@ const DEMO_SCENES = {
   'tables-hourly-rooms': (app, { karaoke }) => app.openShop(karaoke),
   'table-detail-hourly': (app, { karaoke }) => openTable(app, karaoke, 'occupied'),
   'table-detail-free': (app, { karaoke }) => openTable(app, karaoke, 'free'),
-  'table-detail-cancelled-line': (app, { cafe }) => openActivity(app, cafe, 'item_cancel'),
   'sales-mismatches': (app, { cafe }) => openMismatches(app, cafe),
   'sales-dates': async (app, { cafe }) => {
     await app.openShop(cafe, 'sales');
@@ -120,6 +121,20 @@ scene('connection-sheet-problems', async ({ app, capture, createShop, owner }) =
   await shop.agent.sendNextBatch();
   await app.signIn(owner);
   await openConnectionSheet(app, shop);
+  await capture();
+});
+
+scene('table-detail-cancelled-line', async ({ app, capture, owner, shop }) => {
+  const cancelledLine = buildLine({
+    itemName: 'Bánh flan',
+    unitPrice: 25_000,
+    status: 'cancelled',
+  });
+  const lines = [buildLine({ qty: 2 }), cancelledLine];
+  const session = buildSession({ lines, openedAt: getTimestamp(40), hourlyRate: 60_000 });
+  await shop.sendChanges([buildTableChange(1, { session })]);
+  await app.signIn(owner);
+  await openTable(app, shop, 'occupied');
   await capture();
 });
 

@@ -5,7 +5,8 @@ import { HOUR_MS, MINUTE_MS } from './time.mjs';
 
 const PAYMENT_METHODS = ['transfer', 'cash', 'cash', 'e_wallet', 'card'];
 const DELETION_REASONS = ['Tạo trùng hóa đơn', 'Tính nhầm bàn', 'Khách hủy đơn'];
-const LATE_INVOICE_DELAY_MS = 9 * HOUR_MS;
+/** Over two shifts, so that the last closed shift always lacks an invoice. */
+const LATE_INVOICE_DELAY_MS = 17 * HOUR_MS;
 const PROBABILITY = {
   splitBill: 0.04,
   splitPayment: 0.07,
