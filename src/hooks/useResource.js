@@ -97,7 +97,6 @@ function useResourceState(resource, query, data, isEnabled) {
     data,
     error: query.isFetching ? null : query.error,
     isCurrent,
-    isPreviousData: query.isPlaceholderData,
     updatedAt: query.dataUpdatedAt || null,
   };
 }

@@ -6,7 +6,7 @@ import { selectShops } from './shopsStore';
 
 export const CACHE_KEY = 'cache';
 // Increment when the shape of any cached response changes.
-export const CACHE_VERSION = 1;
+const CACHE_VERSION = 1;
 // Android cannot read an AsyncStorage value above 2 MB, and Vietnamese letters take up to 3 bytes.
 export const MAX_CACHE_LENGTH = 1_200_000;
 const WRITE_INTERVAL_MS = 5000;

@@ -1,14 +1,15 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { createStalePalette, darkPalette, lightPalette } from './palettes';
 import { fontFamilies } from './typography';
 
+// Paper's Babel plugin cannot resolve MD3DarkTheme, so importing that would bundle all of Paper.
 function createTheme(palette, isDark) {
-  const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...paperTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
     colors: {
-      ...paperTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onSurface: palette.text,
       onSurfaceVariant: palette.textSecondary,

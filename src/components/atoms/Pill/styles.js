@@ -6,7 +6,7 @@ export default createStyles(({ radius, spacing, touchTarget }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 9,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radius.pill,
   },

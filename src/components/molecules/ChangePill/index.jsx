@@ -4,8 +4,8 @@ import { useFormat } from '../../../hooks';
 import { Pill } from '../../atoms/Pill';
 
 const LOOKS = {
-  up: { icon: 'trending-up', tone: 'success' },
-  down: { icon: 'trending-down', tone: 'error' },
+  up: { icon: 'arrow-up', tone: 'success' },
+  down: { icon: 'arrow-down', tone: 'error' },
   flat: { icon: 'remove', tone: 'neutral' },
 };
 

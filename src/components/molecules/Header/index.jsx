@@ -11,7 +11,7 @@ import useStyles from './styles';
  * The gradient header, with a back button. `children` extend the gradient, and `overlap` is a card
  * that straddles its lower edge.
  */
-export function Header({ title, subtitle, trailing, overlap, isHorizontal, onBack, children }) {
+export function Header({ title, subtitle, trailing, overlap, isHorizontal, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,7 +28,7 @@ export function Header({ title, subtitle, trailing, overlap, isHorizontal, onBac
             size={24}
             color="onHeader"
             label={t('common.back')}
-            onPress={onBack ?? (() => navigation.goBack())}
+            onPress={() => navigation.goBack()}
           />
           <View style={styles.titles}>
             <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>

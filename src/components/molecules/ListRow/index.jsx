@@ -17,7 +17,6 @@ export function ListRow({
   tone,
   leading,
   value,
-  valueColor,
   detail,
   trailing,
   isStruck,
@@ -52,7 +51,7 @@ export function ListRow({
           {value || detail ? (
             <View style={styles.values}>
               {value ? (
-                <Text isTabular variant="bodyStrong" color={valueColor} {...struckProps}>
+                <Text isTabular variant="bodyStrong" {...struckProps}>
                   {value}
                 </Text>
               ) : null}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { deletePhoto } from '../../../api/account';
 import { Avatar, Card, ConfirmDialog, Icon, ListRow, Sheet, Touchable } from '../../../components';
 import { useAccount } from '../../../hooks';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useTheme } from '../../../theme';
 import { PhotoErrorDialog } from './PhotoErrorDialog';
 import { UploadProgress } from './UploadProgress';
 import { usePhotoChange } from './usePhotoChange';
@@ -15,6 +16,7 @@ const AVATAR_SIZE = 96;
 export function ProfilePhoto() {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { api, session } = useRuntime();
   const { displayName, photoUrl } = useAccount();
   const change = usePhotoChange();
@@ -36,7 +38,11 @@ export function ProfilePhoto() {
         <Avatar isOnHeader name={displayName} photoUrl={photoUrl} size={AVATAR_SIZE} />
         {!change.uploadingUri && (
           <View style={styles.badge}>
-            <Icon name="camera" size={16} color="onHeader" />
+            {change.isBusy ? (
+              <ActivityIndicator color={colors.onHeader} />
+            ) : (
+              <Icon name="camera" size={16} color="onHeader" />
+            )}
           </View>
         )}
       </Touchable>

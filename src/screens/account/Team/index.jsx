@@ -19,6 +19,7 @@ import {
 import { useFormat, useOwnedShops, useRefreshControl, useResource } from '../../../hooks';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { getDay } from '../../../utils/time';
+import useStyles from './styles';
 
 const MAX_NAMED_SHOP_COUNT = 2;
 
@@ -60,6 +61,7 @@ function People({ people, onOpen }) {
 }
 
 function Invitations({ invitations, onCancel }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const ownedShops = useOwnedShops();
@@ -85,6 +87,7 @@ function Invitations({ invitations, onCancel }) {
                 color="textSecondary"
                 label={t('team.cancellation.label', { email: invitation.email })}
                 onPress={() => onCancel(invitation)}
+                style={styles.cancelButton}
               />
             }
           />

@@ -23,7 +23,12 @@ export default createStyles(({ spacing, touchTarget }) => ({
     rowGap: spacing.xs,
   },
   occupancy: { flexGrow: 1, maxWidth: 132, minWidth: 88, gap: 6, marginLeft: 'auto' },
-  alerts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginBottom: -spacing.sm },
+  alerts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    marginBottom: -spacing.sm,
+  },
   // Wrapped rows overlap slightly, so that full touch targets do not spread the pills apart.
   alert: { marginVertical: -spacing.xs },
 }));
