@@ -105,6 +105,7 @@ test.describe('the profile photo', () => {
     await app.choosePhoto(await drawPortrait('new'));
 
     await expect(app.getText('Your photo was not changed.')).toBeVisible();
+    await app.page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
     await expect(getPhoto(app)).toHaveAttribute('src', oldSource);
   });
 });

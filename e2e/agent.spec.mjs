@@ -69,7 +69,7 @@ test.describe("the simulator's agent", () => {
     await agent.disconnect();
   });
 
-  test('splits a batch that is over the size limit', async ({ shop, owner }) => {
+  test('splits changes that together exceed the size limit', async ({ shop, owner }) => {
     const lines = range(100).map(() => ({ itemName: 'x'.repeat(200), qty: 1, unitPrice: 10 }));
 
     await shop.sendChanges(range(200).map(() => buildInvoiceChange(1_000, { lines })));

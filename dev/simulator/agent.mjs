@@ -3,6 +3,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { ApiError, createApiClient, createPhotoForm } from '../harness/apiClient.mjs';
 
 const MAX_BATCH_SIZE = 500;
+/** A server may reset the connection of an oversized request, so a 413 cannot be relied on. */
+const MAX_BATCH_BYTES = 1_000_000;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -70,7 +72,7 @@ export class Agent extends EventEmitter {
   async sendNextBatch(signal) {
     const { state } = this;
     // The size is stored first, because a retry must repeat exactly these changes.
-    state.batchSize ||= Math.min(state.queue.length, this.#maxBatchSize);
+    state.batchSize ||= countFittingChanges(state.queue.slice(0, this.#maxBatchSize));
     this.emit('save');
     const changes = state.queue.slice(0, state.batchSize);
     const body = { ...this.#getStatus(state.batchSize), sequence: state.sequence, changes };
@@ -161,6 +163,16 @@ export class Agent extends EventEmitter {
     ]);
     controller.abort();
   }
+}
+
+/** Counts the leading `changes` that fit in `MAX_BATCH_BYTES`. The first one always does. */
+function countFittingChanges(changes) {
+  let byteCount = 0;
+  const overflowIndex = changes.findIndex((change) => {
+    byteCount += Buffer.byteLength(JSON.stringify(change));
+    return byteCount > MAX_BATCH_BYTES;
+  });
+  return overflowIndex < 0 ? changes.length : Math.max(overflowIndex, 1);
 }
 
 function waitUnlessAborted(durationMs, signal) {
