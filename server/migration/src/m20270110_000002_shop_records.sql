@@ -46,10 +46,13 @@ CREATE TABLE invoice (
     payments             jsonb            NOT NULL,
     has_payment_mismatch boolean          NOT NULL,
     PRIMARY KEY (shop_id, id)
-);
+) WITH (autovacuum_vacuum_insert_scale_factor = 0.01);
 -- The predicate is always true. It keeps the planner from using this index for a lookup by id,
--- which it otherwise does until the table has statistics.
-CREATE INDEX ON invoice (shop_id, shift_day, created_at, id) WHERE shift_day IS NOT NULL;
+-- which it otherwise does until the table has statistics. With the included columns and frequent
+-- vacuums, the comparison with last week reads only the index.
+CREATE INDEX ON invoice (shop_id, shift_day, created_at, id) INCLUDE (total, shift_hour, status)
+    WHERE shift_day IS NOT NULL;
+CREATE INDEX ON invoice (shop_id, shift_day, created_at, id) WHERE has_payment_mismatch;
 CREATE INDEX ON invoice (shop_id, session_id) WHERE session_id IS NOT NULL;
 
 CREATE TABLE invoice_revision (
@@ -79,7 +82,9 @@ CREATE TABLE activity (
     shift         jsonb,
     PRIMARY KEY (shop_id, id)
 );
-CREATE INDEX ON activity (shop_id, occurred_at, id);
+-- The predicate is always true, and only queries without a type or staff filter state it. For a
+-- rare type or name, the planner would otherwise scan the whole feed through this index.
+CREATE INDEX ON activity (shop_id, occurred_at, id) WHERE id <> '';
 CREATE INDEX ON activity (shop_id, activity_type, occurred_at, id);
 CREATE INDEX ON activity (shop_id, staff_name, occurred_at, id);
 

@@ -30,6 +30,9 @@ pub const TARGET_LABEL_SQL: &str = "
         WHEN 'shift' THEN nullif(substr(activity.target_ref, length('shift:') + 1), '')
     END";
 
+/// Always true. It enables the index on time alone, for queries without a type or staff filter.
+pub const TIME_INDEX_PREDICATE: &str = "activity.id <> ''";
+
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Activity {
@@ -126,7 +129,9 @@ pub async fn list_activities(
     Query(range_query): Query<OptionalRangeQuery>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Activity>>> {
+    let is_unfiltered = query.activity_type.is_none() && query.staff_name.is_none();
     let mut condition = Condition::all()
+        .add_option(is_unfiltered.then(|| Expr::cust(TIME_INDEX_PREDICATE)))
         .add_option(
             query
                 .activity_type

@@ -6,7 +6,7 @@ use sea_orm::{ColumnTrait, EntityTrait, FromQueryResult, QueryFilter, QuerySelec
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::feed::build_range_condition;
+use super::feed::{TIME_INDEX_PREDICATE, build_range_condition};
 use crate::access::{AuthorizedShop, ShopPath};
 use crate::entities::activity::{self, Column};
 use crate::error::ApiResult;
@@ -78,6 +78,7 @@ pub async fn get_staff_summary(
         )
         .filter(Column::ShopId.eq(authorized.shop.id))
         .filter(build_range_condition(range))
+        .filter(Expr::cust(TIME_INDEX_PREDICATE))
         .filter(Expr::cust(format!("({is_counted})")))
         .group_by(Column::StaffName);
     for (prefix, condition) in GROUPS {

@@ -3,7 +3,9 @@
 use base64::Engine;
 use base64::engine::general_purpose::URL_SAFE_NO_PAD;
 use sea_orm::sea_query::{Expr, ExprTrait};
-use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, QueryOrder, QuerySelect, Select, Value};
+use sea_orm::{
+    ColumnTrait, EntityTrait, IntoSimpleExpr, QueryFilter, QueryOrder, QuerySelect, Select, Value,
+};
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -42,7 +44,7 @@ impl PageQuery {
     pub fn apply_to<SortValue: DeserializeOwned + Into<Value>, E: EntityTrait>(
         &self,
         mut select: Select<E>,
-        sort_column: E::Column,
+        sort_key: impl IntoSimpleExpr + Clone,
         id_column: E::Column,
     ) -> ApiResult<Select<E>> {
         let limit = self.get_limit();
@@ -55,10 +57,11 @@ impl PageQuery {
         if let Some(cursor) = &self.cursor {
             let (sort_value, id) = decode_cursor::<SortValue>(cursor)?;
             let position = Expr::tuple([Expr::val(sort_value), Expr::val(id.0)]);
-            select = select.filter(build_position_expression(sort_column, id_column).lt(position));
+            select =
+                select.filter(build_position_expression(sort_key.clone(), id_column).lt(position));
         }
         Ok(select
-            .order_by_desc(sort_column)
+            .order_by_desc(sort_key)
             .order_by_desc(id_column)
             .limit(limit + 1))
     }
@@ -90,11 +93,11 @@ impl PageQuery {
     }
 }
 
-pub fn build_position_expression<C: ColumnTrait>(sort_column: C, id_column: C) -> Expr {
-    Expr::tuple([
-        Expr::col(sort_column.as_column_ref()),
-        Expr::col(id_column.as_column_ref()),
-    ])
+pub fn build_position_expression(
+    sort_key: impl IntoSimpleExpr,
+    id_column: impl ColumnTrait,
+) -> Expr {
+    Expr::tuple([sort_key.into_simple_expr(), id_column.into_simple_expr()])
 }
 
 fn encode_cursor(position: impl Serialize) -> String {

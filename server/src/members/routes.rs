@@ -1,10 +1,8 @@
 use axum::Json;
 use axum::extract::State;
 use chrono::{DateTime, Utc};
-use sea_orm::sea_query::Expr;
-use sea_orm::{
-    ColumnTrait, EntityTrait, FromQueryResult, QueryFilter, QuerySelect, QueryTrait, Select,
-};
+use sea_orm::sea_query::{Expr, ExprTrait};
+use sea_orm::{ColumnTrait, EntityTrait, FromQueryResult, QueryFilter, QuerySelect, Select};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::router::OpenApiRouter;
@@ -110,14 +108,18 @@ async fn list_members(
             MemberSort::Spent => (member::Column::Spent, |member| member.spent),
             MemberSort::Points => (member::Column::Points, |member| member.points),
         };
-    let select = select_members(&authorized).apply_if(query.search, |select, search| {
-        select.filter(Expr::cust_with_values(
+    let (mut select, mut sort_key) = (select_members(&authorized), Expr::col(sort_column));
+    if let Some(search) = query.search {
+        select = select.filter(Expr::cust_with_values(
             "strpos(search_name, $1) > 0",
             [normalize_for_search(&search.0)],
-        ))
-    });
+        ));
+        // Adding 0 hides the sort index. For a rare name, filtering the shop's members and then
+        // sorting is several times faster than visiting them in sort order.
+        sort_key = sort_key.add(0);
+    }
     let rows = page
-        .apply_to::<i64, _>(select, sort_column, member::Column::Id)?
+        .apply_to::<i64, _>(select, sort_key, member::Column::Id)?
         .into_model::<MemberRow>()
         .all(&state.database)
         .await?;

@@ -123,7 +123,7 @@ pub async fn list_invoices(
     let period = SalesPeriod::new(&authorized, sales_query)?;
     let mut select = select_invoices(&authorized).filter(period.build_invoice_condition());
     if query.mismatch_only == Some(true) {
-        select = select.filter(Column::HasPaymentMismatch.eq(true));
+        select = select.filter(Expr::col(Column::HasPaymentMismatch));
     }
     let rows = load_rows(
         &state,

@@ -63,6 +63,17 @@ async fn search_ignores_case_and_accents() {
 }
 
 #[tokio::test]
+async fn search_results_continue_from_a_cursor() {
+    let (_server, shop) = start_shop_with_members().await;
+    let first_page = shop.read("members?search=an&limit=1").await;
+    let resource = format!(
+        "members?search=an&cursor={}",
+        first_page["nextCursor"].as_str().unwrap()
+    );
+    assert_eq!(read_ids(&shop, &resource).await, json!(["M1"]));
+}
+
+#[tokio::test]
 async fn search_has_no_wildcards() {
     let (_server, shop) = start_shop_with_members().await;
     assert_eq!(read_ids(&shop, "members?search=%25").await, json!([]));
