@@ -5,8 +5,8 @@ use std::time::Duration;
 use anyhow::{Context, Result, ensure};
 use migration::{Migrator, MigratorTrait};
 use sea_orm::{
-    ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DbBackend, Statement,
-    TransactionTrait, Value,
+    ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DbBackend, DbErr, RuntimeErr,
+    Statement, TransactionTrait, Value,
 };
 use serde::Serialize;
 use url::Url;
@@ -61,6 +61,19 @@ pub async fn ensure_migrated(database: &DatabaseConnection) -> Result<()> {
         "the database has {pending_count} pending migrations: run `quanlive-server migrate`"
     );
     Ok(())
+}
+
+/// For work outside a request, which has no other bound when a connection stops answering.
+pub async fn run_with_timeout<T>(
+    timeout: Duration,
+    query: impl Future<Output = Result<T, DbErr>>,
+) -> Result<T, DbErr> {
+    let result = tokio::time::timeout(timeout, query).await;
+    result.unwrap_or_else(|_| {
+        Err(DbErr::Conn(RuntimeErr::Internal(format!(
+            "no answer within {timeout:?}"
+        ))))
+    })
 }
 
 pub fn build_statement(

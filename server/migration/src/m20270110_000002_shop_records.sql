@@ -38,6 +38,7 @@ CREATE TABLE invoice (
     shift_hour           integer          NOT NULL,
     status               text             NOT NULL,
     sent_status          text             NOT NULL,
+    seller_name          text             NOT NULL,
     staff_name           text             NOT NULL,
     note                 text,
     total                bigint           NOT NULL,
@@ -63,6 +64,7 @@ CREATE TABLE invoice_revision (
     staff_name       text             NOT NULL,
     note             text,
     occurred_at      timestamptz      NOT NULL,
+    has_sent_time    boolean          NOT NULL,
     previous_revenue bigint,
     previous_content jsonb,
     content          jsonb            NOT NULL,
@@ -78,6 +80,7 @@ CREATE TABLE activity (
     amount        bigint,
     note          text             NOT NULL,
     occurred_at   timestamptz      NOT NULL,
+    received_at   timestamptz      NOT NULL,
     shift_day     date             NOT NULL,
     shift         jsonb,
     PRIMARY KEY (shop_id, id)

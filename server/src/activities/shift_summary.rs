@@ -10,12 +10,13 @@ use utoipa::ToSchema;
 use super::feed::{Activity, load_activity};
 use crate::access::{AuthorizedShop, ShopPath, ShopRecordPath};
 use crate::database::build_statement;
-use crate::entities::activity::ShiftTotals;
+use crate::entities::activity::{self, ShiftTotals};
 use crate::error::ApiResult;
 use crate::http::extract::Path;
 use crate::state::AppState;
 
 /// Invoices count as they stood at the close, so a later edit or deletion is not a sync gap.
+/// A revision without a time of its own is later only if it arrived after the close did ($6).
 const SYNCED_TOTALS_SQL: &str = "
     SELECT coalesce(sum(revenue), 0)::bigint AS revenue, count(revenue) AS invoice_count
     FROM (
@@ -25,6 +26,7 @@ const SYNCED_TOTALS_SQL: &str = "
         LEFT JOIN LATERAL (
             SELECT revision, previous_revenue FROM invoice_revision
             WHERE shop_id = invoice.shop_id AND invoice_id = invoice.id AND occurred_at > $3
+              AND (has_sent_time OR occurred_at > $6)
             ORDER BY revision LIMIT 1
         ) later ON true
         WHERE shop_id = $1 AND created_at BETWEEN $2 AND $3 AND shift_day BETWEEN $4 AND $5
@@ -70,9 +72,7 @@ pub async fn get_activity(
 ) -> ApiResult<Json<ActivityDetail>> {
     let row = load_activity(&state, &authorized, path.id).await?;
     let shift = match row.activity.shift.clone() {
-        Some(totals) => {
-            Some(build_summary(&state, &authorized, totals, row.activity.occurred_at).await?)
-        }
+        Some(totals) => Some(build_summary(&state, &authorized, totals, &row.activity).await?),
         None => None,
     };
     Ok(Json(ActivityDetail {
@@ -86,8 +86,9 @@ async fn build_summary(
     state: &AppState,
     authorized: &AuthorizedShop,
     totals: ShiftTotals,
-    closed_at: DateTime<Utc>,
+    close: &activity::Model,
 ) -> ApiResult<ShiftSummary> {
+    let closed_at = close.occurred_at;
     // A day of margin on each side covers a timezone or start time that has changed since.
     let clock = authorized.get_clock();
     let first_day = clock.get_shift_day(totals.opened_at) - Days::new(1);
@@ -98,6 +99,7 @@ async fn build_summary(
         closed_at.into(),
         first_day.into(),
         last_day.into(),
+        close.received_at.into(),
     ];
     let synced = SyncedTotals::find_by_statement(build_statement(SYNCED_TOTALS_SQL, values))
         .one(&state.database)

@@ -15,6 +15,8 @@ pub struct Model {
     pub amount: Option<i64>,
     pub note: String,
     pub occurred_at: DateTimeUtc,
+    /// In shop time.
+    pub received_at: DateTimeUtc,
     pub shift_day: Date,
     #[sea_orm(column_type = "JsonBinary")]
     pub shift: Option<ShiftTotals>,

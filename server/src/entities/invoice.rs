@@ -20,6 +20,8 @@ pub struct Model {
     pub status: InvoiceStatus,
     /// The status as the agent sent it, which may be `paid` for an edited invoice.
     pub sent_status: InvoiceStatus,
+    /// The `staff_name` of the first revision received.
+    pub seller_name: String,
     pub staff_name: String,
     pub note: Option<String>,
     pub total: i64,

@@ -18,6 +18,8 @@ pub struct Model {
     pub staff_name: String,
     pub note: Option<String>,
     pub occurred_at: DateTimeUtc,
+    /// False when the agent sent no `updatedAt`, so that `occurred_at` is an assumption.
+    pub has_sent_time: bool,
     /// What the invoice added to revenue before this revision, or `None` if it was deleted.
     pub previous_revenue: Option<i64>,
     /// `None` when the invoice was first seen at this revision.

@@ -25,7 +25,9 @@ impl<T: DeserializeOwned, S: Send + Sync> FromRequest<S> for JsonBody<T> {
                 };
                 ApiError::new(code, rejection.body_text())
             })?;
-        let mut deserializer = serde_json::Deserializer::from_slice(&body);
+        // .NET and PowerShell writers start UTF-8 with a byte order mark.
+        let json = body.strip_prefix("\u{feff}".as_bytes()).unwrap_or(&body);
+        let mut deserializer = serde_json::Deserializer::from_slice(json);
         let value =
             serde_path_to_error::deserialize(&mut deserializer).map_err(convert_field_error)?;
         deserializer.end().map_err(build_request_error)?;

@@ -1,6 +1,7 @@
 //! Authentication of shop software.
 
 use axum::extract::FromRequestParts;
+use axum::http::header::CONTENT_LENGTH;
 use axum::http::request::Parts;
 use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
 
@@ -10,17 +11,24 @@ use crate::http::extract::get_bearer_token;
 use crate::secrets::compute_hash;
 use crate::state::AppState;
 
-/// The hash of the request's agent key, not yet verified. Sync and heartbeat verify it by finding
-/// the shop within their own first statement.
+const MAX_UNVERIFIED_BODY_BYTES: u64 = 16 * 1024;
+
+/// The hash of the request's agent key. Sync and heartbeat verify it by finding the shop within
+/// their own first statement. A large body is not read until the key has been verified.
 pub struct AgentKeyHash(pub String);
 
-impl<S: Send + Sync> FromRequestParts<S> for AgentKeyHash {
+impl FromRequestParts<AppState> for AgentKeyHash {
     type Rejection = ApiError;
 
-    async fn from_request_parts(parts: &mut Parts, _: &S) -> ApiResult<Self> {
-        get_bearer_token(parts)
-            .map(|key| Self(compute_hash(key)))
-            .ok_or_else(build_key_error)
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let body_size: Option<u64> = parts
+            .headers
+            .get(CONTENT_LENGTH)
+            .and_then(|value| value.to_str().ok()?.parse().ok());
+        if body_size.is_none_or(|size| size > MAX_UNVERIFIED_BODY_BYTES) {
+            AgentShop::from_request_parts(parts, state).await?;
+        }
+        compute_key_hash(parts).map(Self)
     }
 }
 
@@ -31,13 +39,19 @@ impl FromRequestParts<AppState> for AgentShop {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let AgentKeyHash(key_hash) = AgentKeyHash::from_request_parts(parts, state).await?;
+        let key_hash = compute_key_hash(parts)?;
         let shop = shop::Entity::find()
             .filter(shop::Column::AgentKeyHash.eq(key_hash))
             .one(&state.database)
             .await?;
         shop.map(Self).ok_or_else(build_key_error)
     }
+}
+
+fn compute_key_hash(parts: &Parts) -> ApiResult<String> {
+    get_bearer_token(parts)
+        .map(compute_hash)
+        .ok_or_else(build_key_error)
 }
 
 pub fn build_key_error() -> ApiError {

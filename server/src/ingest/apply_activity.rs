@@ -1,6 +1,6 @@
 //! Applies activities, which never change once stored.
 
-use super::batch::Batch;
+use super::batch::{Batch, Outcome};
 use super::changes::{ActivityRecord, SentActivityType, ShiftRecord};
 use super::parse::Rejection;
 use crate::entities::activity::{self, ActivityType, ShiftTotals};
@@ -8,12 +8,16 @@ use crate::entities::notification_preference::NotificationType;
 use crate::entities::rejected_change::RejectionCode;
 
 impl Batch {
-    pub fn apply_activity(&mut self, record: ActivityRecord) -> Result<(), Rejection> {
-        let (activity_type, shift) = match record.activity_type {
-            SentActivityType::ItemCancel => (ActivityType::ItemCancel, None),
-            SentActivityType::ShiftClose => {
-                (ActivityType::ShiftClose, record.shift.map(convert_shift))
-            }
+    pub fn apply_activity(&mut self, record: ActivityRecord) -> Result<Outcome, Rejection> {
+        let amount = record.amount.map(|amount| amount.0);
+        let (activity_type, amount, shift) = match record.activity_type {
+            // Shop software differs in the sign that it gives a cancellation.
+            SentActivityType::ItemCancel => (ActivityType::ItemCancel, amount.map(i64::abs), None),
+            SentActivityType::ShiftClose => (
+                ActivityType::ShiftClose,
+                amount,
+                record.shift.map(convert_shift),
+            ),
         };
         if shift
             .as_ref()
@@ -30,24 +34,26 @@ impl Batch {
             activity_type,
             staff_name: record.staff_name.0,
             target_ref: record.target_ref.0,
-            amount: record.amount.map(|amount| amount.0),
+            amount,
             note: record.note.map(|note| note.0).unwrap_or_default(),
             occurred_at: record.occurred_at.0,
+            received_at: self.get_clock().get_shop_time(),
             shift_day: self.get_clock().get_shift_day(record.occurred_at.0),
             shift,
         };
 
         let Some(stored) = self.activities.get(&activity.id) else {
             self.record_activity(activity);
-            return Ok(());
+            return Ok(Outcome::Accepted);
         };
         if *stored
             == (activity::Model {
+                received_at: stored.received_at,
                 shift_day: stored.shift_day,
                 ..activity
             })
         {
-            return Ok(());
+            return Ok(Outcome::Ignored);
         }
         let message = format!(
             "data.id: activity {} is stored with other content",

@@ -13,13 +13,19 @@ impl Batch {
         let mut low_alert_day = stored.and_then(|item| item.low_alert_day);
         let is_low = record.on_hand.0 < record.min_level.0;
 
-        let day = self.get_clock().get_shift_day(record.updated_at.0);
+        // Some shop software does not touch `updatedAt` when only the stock changes.
+        let clock = self.get_clock();
+        let changed_at = match stored {
+            Some(stored) if stored.updated_at == record.updated_at.0 => clock.get_shop_time(),
+            _ => record.updated_at.0,
+        };
+        let day = clock.get_shift_day(changed_at);
         if is_low && !was_low && low_alert_day != Some(day) {
             low_alert_day = Some(day);
             self.add_alert(
                 NotificationType::LowStock,
                 format!("inventory:{id}"),
-                record.updated_at.0,
+                changed_at,
             );
         }
         let item = inventory_item::Model {

@@ -1,4 +1,4 @@
-//! Applies invoice changes: revisions, daily totals, and the trace of edits and deletions.
+//! Applies invoice changes: revisions, daily totals, and the audit events of edits and deletions.
 
 use std::cmp::Ordering;
 
@@ -13,7 +13,7 @@ use crate::entities::rejected_change::RejectionCode;
 use crate::reports::daily_totals::Sale;
 
 /// The activity that a change of an invoice records.
-struct Trace {
+struct AuditEvent {
     activity_type: ActivityType,
     amount: Option<i64>,
 }
@@ -34,22 +34,23 @@ impl Batch {
             }
             // The day stays even if the shop's timezone or start time has changed since.
             (invoice.shift_day, invoice.shift_hour) = (stored.shift_day, stored.shift_hour);
+            invoice.seller_name = stored.seller_name.clone();
             match invoice.revision.cmp(&stored.revision) {
-                Ordering::Less => return Ok(Outcome::Outdated),
+                Ordering::Less => return Ok(Outcome::Ignored),
                 Ordering::Equal => return check_replay(stored, invoice),
                 Ordering::Greater => {}
             }
         }
 
-        let trace = derive_trace(stored.as_ref(), &invoice);
+        let event = derive_audit_event(stored.as_ref(), &invoice);
         let was_edited = stored
             .as_ref()
             .is_some_and(|stored| stored.status == InvoiceStatus::Edited);
-        if invoice.status == InvoiceStatus::Paid && (was_edited || trace.is_some()) {
+        if invoice.status == InvoiceStatus::Paid && (was_edited || event.is_some()) {
             invoice.status = InvoiceStatus::Edited;
         }
-        if let Some(trace) = trace {
-            self.record_trace(trace, stored.as_ref(), &invoice);
+        if let Some(event) = event {
+            self.record_audit_event(event, stored.as_ref(), &invoice);
         }
 
         let version = self.shop.version;
@@ -104,6 +105,7 @@ impl Batch {
             shift_hour: clock.get_shift_hour(record.created_at.0),
             status: record.status,
             sent_status: record.status,
+            seller_name: record.staff_name.0.clone(),
             staff_name: record.staff_name.0,
             note: record
                 .note
@@ -117,9 +119,9 @@ impl Batch {
         })
     }
 
-    fn record_trace(
+    fn record_audit_event(
         &mut self,
-        trace: Trace,
+        event: AuditEvent,
         stored: Option<&invoice::Model>,
         invoice: &invoice::Model,
     ) {
@@ -139,10 +141,11 @@ impl Batch {
             shop_id: invoice.shop_id,
             invoice_id: invoice.id.clone(),
             revision: invoice.revision,
-            activity_type: trace.activity_type,
+            activity_type: event.activity_type,
             staff_name: invoice.staff_name.clone(),
             note: invoice.note.clone(),
             occurred_at,
+            has_sent_time: invoice.updated_at.is_some(),
             previous_revenue,
             previous_content: stored.map(extract_content),
             content: extract_content(invoice),
@@ -151,12 +154,13 @@ impl Batch {
             shop_id: invoice.shop_id,
             // An agent's ids cannot contain "~", so this never collides with one.
             id: format!("{}~{}", invoice.id, invoice.revision),
-            activity_type: trace.activity_type,
+            activity_type: event.activity_type,
             staff_name: invoice.staff_name.clone(),
             target_ref: format!("invoice:{}", invoice.id),
-            amount: trace.amount,
+            amount: event.amount,
             note: invoice.note.clone().unwrap_or_default(),
             occurred_at,
+            received_at: clock.get_shop_time(),
             shift_day: clock.get_shift_day(occurred_at),
             shift: None,
         });
@@ -170,7 +174,7 @@ fn check_replay(stored: &invoice::Model, sent: invoice::Model) -> Result<Outcome
             ..sent
         })
     {
-        return Ok(Outcome::Accepted);
+        return Ok(Outcome::Ignored);
     }
     let message = format!(
         "data.revision: revision {} of invoice {} is stored with other content",
@@ -182,16 +186,19 @@ fn check_replay(stored: &invoice::Model, sent: invoice::Model) -> Result<Outcome
     ))
 }
 
-fn derive_trace(stored: Option<&invoice::Model>, sent: &invoice::Model) -> Option<Trace> {
+fn derive_audit_event(
+    stored: Option<&invoice::Model>,
+    sent: &invoice::Model,
+) -> Option<AuditEvent> {
     use InvoiceStatus::{Deleted, Edited, Paid};
     let build_edit = |amount| {
-        Some(Trace {
+        Some(AuditEvent {
             activity_type: ActivityType::InvoiceEdit,
             amount,
         })
     };
     let build_deletion = |total| {
-        Some(Trace {
+        Some(AuditEvent {
             activity_type: ActivityType::InvoiceDelete,
             amount: Some(total),
         })

@@ -24,21 +24,13 @@ impl Batch {
         let previous_session_id = self.get_table_session_id(&table.id);
         let sent_session_id = session.as_ref().map(|session| session.id.clone());
 
-        if let Some(mut session) = session {
-            match table.state {
-                // A free table may carry its last session. Sending it again must not move its end.
-                TableState::Free => {
-                    let stored_closed_at = self
-                        .sessions
-                        .get(&session.id)
-                        .and_then(|stored| stored.closed_at);
-                    session.closed_at = session.closed_at.or(stored_closed_at);
-                }
-                TableState::Occupied | TableState::AwaitingPayment => {
-                    table.session_id = Some(session.id.clone())
-                }
+        match session {
+            Some(session) if table.state == TableState::Free => self.save_last_session(session),
+            Some(session) => {
+                table.session_id = Some(session.id.clone());
+                self.sessions.save(session.id.clone(), session);
             }
-            self.sessions.save(session.id.clone(), session);
+            None => {}
         }
         let held_session_id = table.session_id.clone();
         self.tables.save(table.id.clone(), table);
@@ -55,6 +47,24 @@ impl Batch {
         let session_id = self.get_table_session_id(&table_id);
         self.tables.remove(table_id);
         self.release_session(session_id);
+    }
+
+    /// A free table may carry its last session. That copy must not replace one that is open at
+    /// another table, and sending it again must not move its end.
+    fn save_last_session(&mut self, mut session: table_session::Model) {
+        let mut other_tables = self
+            .tables
+            .iter()
+            .filter(|table| table.id != session.table_id);
+        if other_tables.any(|table| table.session_id.as_ref() == Some(&session.id)) {
+            return;
+        }
+        let stored_closed_at = self
+            .sessions
+            .get(&session.id)
+            .and_then(|stored| stored.closed_at);
+        session.closed_at = session.closed_at.or(stored_closed_at);
+        self.sessions.save(session.id.clone(), session);
     }
 
     fn get_table_session_id(&self, table_id: &String) -> Option<String> {

@@ -21,7 +21,7 @@ use crate::tables::floor_totals::FloorTotals;
 
 /// What an agent's request says about its connection.
 #[derive(Clone, Copy)]
-pub struct Contact {
+pub struct SyncMetadata {
     pub received_at: DateTime<Utc>,
     pub clock_offset_seconds: i64,
     pub pending_change_count: i64,
@@ -29,8 +29,8 @@ pub struct Contact {
 
 pub enum Outcome {
     Accepted,
-    /// An older revision than the stored one. It does not clear the record's rejection.
-    Outdated,
+    /// A replay or an older revision. It does not clear the record's rejection.
+    Ignored,
 }
 
 pub struct Batch {
@@ -55,8 +55,8 @@ pub struct Batch {
 
 impl Batch {
     /// Applies `parsed` to `stored`, in array order.
-    pub fn apply(stored: StoredRecords, contact: Contact, parsed: &ParsedChanges) -> Self {
-        let mut batch = Self::new(stored, contact);
+    pub fn apply(stored: StoredRecords, metadata: SyncMetadata, parsed: &ParsedChanges) -> Self {
+        let mut batch = Self::new(stored, metadata);
         let floor_before = batch.compute_loaded_floor_totals();
         for (index, change) in parsed.changes.iter().enumerate() {
             match change
@@ -65,7 +65,7 @@ impl Batch {
                 .and_then(|change| batch.apply_change(change))
             {
                 Ok(Outcome::Accepted) => batch.clear_rejection(&change.record_key),
-                Ok(Outcome::Outdated) => {}
+                Ok(Outcome::Ignored) => {}
                 Err(rejection) => batch.record_rejection(index, change, rejection),
             }
         }
@@ -82,21 +82,21 @@ impl Batch {
         batch
     }
 
-    fn new(stored: StoredRecords, contact: Contact) -> Self {
+    fn new(stored: StoredRecords, metadata: SyncMetadata) -> Self {
         Self {
             previous_version: stored.shop.version,
             previous_topic_versions: stored.shop.topic_versions.clone(),
-            received_at: contact.received_at,
+            received_at: metadata.received_at,
             shop: shop::Model {
                 next_sequence: stored.shop.next_sequence + 1,
                 // Based on time, so that it still grows after the database is restored from a backup.
-                version: contact
+                version: metadata
                     .received_at
                     .timestamp_millis()
                     .max(stored.shop.version + 1),
-                last_sync_at: Some(contact.received_at),
-                clock_offset_seconds: contact.clock_offset_seconds,
-                pending_change_count: contact.pending_change_count,
+                last_sync_at: Some(metadata.received_at),
+                clock_offset_seconds: metadata.clock_offset_seconds,
+                pending_change_count: metadata.pending_change_count,
                 ..stored.shop
             },
             tables: RecordSet::new(stored.tables, |table| table.id.clone()),
@@ -149,7 +149,7 @@ impl Batch {
             Change::Invoice(record) => return self.apply_invoice(record),
             Change::Shop(record) => self.apply_shop(record),
             Change::Table(record) => self.apply_table(record)?,
-            Change::Activity(record) => self.apply_activity(record)?,
+            Change::Activity(record) => return self.apply_activity(record),
             Change::InventoryItem(record) => self.apply_inventory_item(record),
             Change::Member(record) => self.apply_member(record),
             Change::MemberTransaction(record) => self.apply_member_transaction(record),

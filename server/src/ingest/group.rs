@@ -1,30 +1,34 @@
 //! One attempt to apply a group of batches.
 
 use std::collections::HashSet;
+use std::time::Duration;
 
 use sea_orm::DatabaseConnection;
 
-use super::batch::{Batch, Contact};
+use super::batch::{Batch, SyncMetadata};
 use super::events::build_event;
 use super::load::load_records;
 use super::parse::ParsedChanges;
 use super::save::save_batches;
+use crate::database::run_with_timeout;
 use crate::entities::rejected_change::RejectedChange;
 use crate::entities::shop;
 use crate::error::ApiResult;
 use crate::state::AppState;
 
+const STATEMENT_TIMEOUT: Duration = Duration::from_secs(15);
+
 /// A parsed sync request.
 pub struct Submission {
     pub agent_key_hash: String,
     pub sequence: i64,
-    pub contact: Contact,
+    pub metadata: SyncMetadata,
     pub parsed: ParsedChanges,
 }
 
 pub enum Attempt {
     Saved(Vec<RejectedChange>),
-    /// Another write to the shop came first, usually a retry of the same batch. Submit again.
+    /// Another write to the shop came first or is in progress, usually a retry of the same batch.
     Superseded,
     UnexpectedSequence(Box<shop::Model>),
     UnknownKey,
@@ -36,7 +40,8 @@ pub async fn attempt_group(
     database: &DatabaseConnection,
     submissions: &[&Submission],
 ) -> ApiResult<Vec<Attempt>> {
-    let loaded_shops = load_records(database, submissions).await?;
+    let loaded_shops =
+        run_with_timeout(STATEMENT_TIMEOUT, load_records(database, submissions)).await?;
 
     let (mut attempts, mut indexed_batches, mut shop_ids) =
         (Vec::new(), Vec::new(), HashSet::new());
@@ -51,7 +56,7 @@ pub async fn attempt_group(
                 if shop_ids.insert(stored.shop.id) {
                     indexed_batches.push((
                         index,
-                        Batch::apply(stored, submission.contact, &submission.parsed),
+                        Batch::apply(stored, submission.metadata, &submission.parsed),
                     ));
                 }
                 Attempt::Superseded
@@ -60,7 +65,8 @@ pub async fn attempt_group(
     }
 
     let batches: Vec<_> = indexed_batches.iter().map(|(_, batch)| batch).collect();
-    let saved_shop_ids = save_batches(state, database, &batches).await?;
+    let saved_shop_ids =
+        run_with_timeout(STATEMENT_TIMEOUT, save_batches(state, database, &batches)).await?;
     for (index, batch) in indexed_batches {
         if saved_shop_ids.contains(&batch.shop.id) {
             state.realtime.publish_event(build_event(&batch));

@@ -96,8 +96,8 @@ pub async fn load_records(
 }
 
 fn build_request(submission: &Submission) -> RecordRequest<'_> {
-    let contact = submission.contact;
-    let shop_time = contact.received_at + TimeDelta::seconds(contact.clock_offset_seconds);
+    let metadata = submission.metadata;
+    let shop_time = metadata.received_at + TimeDelta::seconds(metadata.clock_offset_seconds);
     let mut request = RecordRequest {
         agent_key_hash: &submission.agent_key_hash,
         ..Default::default()

@@ -1,5 +1,6 @@
 //! Parses each change of a batch on its own, so that an invalid one does not block the others.
 
+use serde::Deserialize;
 use serde::de::value::MapDeserializer;
 use serde_json::Value;
 use serde_json::value::RawValue;
@@ -57,7 +58,7 @@ pub fn parse_changes(payloads: Vec<Box<RawValue>>) -> ParsedChanges {
             .map_or_else(|_| payload.to_string(), Value::to_string);
         canonical_text.push('\n');
 
-        let record_key = value.as_ref().ok().and_then(build_record_key);
+        let record_key = build_record_key(&payload);
         changes.push(ParsedChange {
             record_key: record_key
                 .unwrap_or_else(|| format!("unidentified:{}", compute_hash(payload.get()))),
@@ -87,11 +88,30 @@ fn parse_change(value: Value) -> Result<Change, Rejection> {
         .map_err(|error| Rejection::invalid_field(&error.path().to_string(), error.inner()))
 }
 
-fn build_record_key(value: &Value) -> Option<String> {
-    let parse_id = |value: &Value| RecordId::try_from(value.as_str()?.to_owned()).ok();
-    let change_type = parse_id(&value["type"])?.0;
-    match change_type.trim_end_matches("_removal") {
-        "shop" => Some(change_type),
-        kind => Some(format!("{kind}:{}", parse_id(&value["data"]["id"])?.0)),
+/// The fields that identify a record, which can be read even when others cannot.
+#[derive(Deserialize)]
+struct RecordIdentity {
+    #[serde(rename = "type")]
+    change_type: RecordId,
+    data: RecordIdentityData,
+}
+
+#[derive(Deserialize)]
+struct RecordIdentityData {
+    #[serde(default)]
+    id: Value,
+}
+
+fn build_record_key(payload: &RawValue) -> Option<String> {
+    let RecordIdentity { change_type, data } = serde_json::from_str(payload.get()).ok()?;
+    match (change_type.0.trim_end_matches("_removal"), data.id) {
+        ("shop", _) => Some(change_type.0),
+        (_, Value::Null) => None,
+        (kind, id) => {
+            // An invalid id may be long or hold NUL, so its hash stands for it.
+            let id =
+                RecordId::deserialize(&id).map_or_else(|_| compute_hash(id.to_string()), |id| id.0);
+            Some(format!("{kind}:{id}"))
+        }
     }
 }

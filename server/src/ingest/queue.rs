@@ -33,7 +33,7 @@ impl IngestQueue {
         (Self { sender }, receiver)
     }
 
-    pub async fn submit(&self, submission: Arc<Submission>) -> ApiResult<Attempt> {
+    pub async fn submit_batch(&self, submission: Arc<Submission>) -> ApiResult<Attempt> {
         let (reply, result) = oneshot::channel();
         self.sender
             .try_send(Job { submission, reply })

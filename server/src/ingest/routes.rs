@@ -1,4 +1,5 @@
 use std::sync::Arc;
+use std::time::Duration;
 
 use axum::Json;
 use axum::extract::{DefaultBodyLimit, State};
@@ -10,7 +11,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::agent::{AgentKeyHash, build_key_error};
-use super::batch::Contact;
+use super::batch::SyncMetadata;
 use super::changes::Change;
 use super::group::{Attempt, Submission};
 use super::parse::parse_changes;
@@ -25,6 +26,9 @@ use crate::state::AppState;
 
 const MAX_BATCH_BYTES: usize = 4 * 1024 * 1024;
 const MAX_CHANGE_COUNT: usize = 1000;
+/// The delay doubles, so a shop that stays locked gets 503 after about 4 seconds.
+const FIRST_RETRY_DELAY: Duration = Duration::from_millis(1);
+const MAX_ATTEMPT_COUNT: u32 = 12;
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -55,8 +59,8 @@ async fn send_heartbeat(
     key_hash: AgentKeyHash,
     JsonBody(request): JsonBody<HeartbeatRequest>,
 ) -> ApiResult<Json<HeartbeatResponse>> {
-    let contact = build_contact(&state, request.sent_at, request.pending_change_count);
-    let shop = record_contact(&state, &key_hash.0, contact).await?;
+    let metadata = build_metadata(&state, request.sent_at, request.pending_change_count);
+    let shop = record_sync(&state, &key_hash.0, metadata).await?;
     Ok(Json(HeartbeatResponse {
         next_sequence: shop.next_sequence,
     }))
@@ -100,25 +104,38 @@ async fn sync_changes(
     let submission = Arc::new(Submission {
         agent_key_hash: key_hash.0,
         sequence: request.sequence,
-        contact: build_contact(&state, request.sent_at, request.pending_change_count),
+        metadata: build_metadata(&state, request.sent_at, request.pending_change_count),
         parsed: parse_changes(request.changes),
     });
-    let rejected_changes = loop {
-        match state.ingest_queue.submit(submission.clone()).await? {
-            Attempt::Saved(rejected_changes) => break rejected_changes,
-            Attempt::Superseded => continue,
-            Attempt::UnknownKey => return Err(build_key_error()),
-            Attempt::UnexpectedSequence(shop) => {
-                let rejected_changes = match_retry(*shop, &submission)?;
-                record_contact(&state, &submission.agent_key_hash, submission.contact).await?;
-                break rejected_changes;
-            }
-        }
-    };
+    let rejected_changes = apply_submission(&state, submission).await?;
     Ok(Json(SyncResponse {
         next_sequence: request.sequence + 1,
         rejected_changes,
     }))
+}
+
+async fn apply_submission(
+    state: &AppState,
+    submission: Arc<Submission>,
+) -> ApiResult<Vec<RejectedChange>> {
+    for attempt_index in 0..MAX_ATTEMPT_COUNT {
+        match state.ingest_queue.submit_batch(submission.clone()).await? {
+            Attempt::Saved(rejected_changes) => return Ok(rejected_changes),
+            Attempt::Superseded => {
+                tokio::time::sleep(FIRST_RETRY_DELAY * 2_u32.pow(attempt_index)).await
+            }
+            Attempt::UnknownKey => return Err(build_key_error()),
+            Attempt::UnexpectedSequence(shop) => {
+                let rejected_changes = match_retry(*shop, &submission)?;
+                record_sync(state, &submission.agent_key_hash, submission.metadata).await?;
+                return Ok(rejected_changes);
+            }
+        }
+    }
+    Err(ApiError::new(
+        ErrorCode::ServiceUnavailable,
+        "the shop is locked by another write",
+    ))
 }
 
 /// Returns the first response's rejections if the request repeats the shop's last batch.
@@ -141,25 +158,29 @@ fn match_retry(shop: shop::Model, submission: &Submission) -> ApiResult<Vec<Reje
     }
 }
 
-fn build_contact(state: &AppState, sent_at: Timestamp, pending_change_count: Count) -> Contact {
+fn build_metadata(
+    state: &AppState,
+    sent_at: Timestamp,
+    pending_change_count: Count,
+) -> SyncMetadata {
     let received_at = state.clock.now();
-    Contact {
+    SyncMetadata {
         received_at,
         clock_offset_seconds: measure_clock_offset(sent_at.0, received_at),
         pending_change_count: pending_change_count.0.into(),
     }
 }
 
-async fn record_contact(
+async fn record_sync(
     state: &AppState,
     key_hash: &str,
-    contact: Contact,
+    metadata: SyncMetadata,
 ) -> ApiResult<shop::Model> {
     let mut shops = shop::Entity::update_many()
         .set(shop::ActiveModel {
-            last_sync_at: Set(Some(contact.received_at)),
-            clock_offset_seconds: Set(contact.clock_offset_seconds),
-            pending_change_count: Set(contact.pending_change_count),
+            last_sync_at: Set(Some(metadata.received_at)),
+            clock_offset_seconds: Set(metadata.clock_offset_seconds),
+            pending_change_count: Set(metadata.pending_change_count),
             ..Default::default()
         })
         .filter(shop::Column::AgentKeyHash.eq(key_hash))

@@ -17,7 +17,7 @@ use crate::state::AppState;
 const SAVED_SHOP_IDS: &str = "SELECT id FROM saved_shop";
 
 /// Returns the shops that were written. A shop whose version or key has changed since it was read
-/// is left untouched.
+/// is left untouched. So is one whose row is locked, which must not hold up the others.
 pub async fn save_batches(
     state: &AppState,
     database: &DatabaseConnection,
@@ -99,7 +99,9 @@ impl<'a> GroupStatement<'a> {
                      pending_change_count = sent.pending_change_count, version = sent.version,
                      topic_versions = sent.topic_versions, floor_totals = sent.floor_totals
                  FROM jsonb_populate_recordset(NULL::shop, {shops}) sent
-                 WHERE shop.id = ANY ({shop_ids}) AND shop.id = sent.id
+                 WHERE shop.id = ANY (ARRAY(
+                         SELECT id FROM shop WHERE id = ANY ({shop_ids}) FOR NO KEY UPDATE SKIP LOCKED))
+                   AND shop.id = sent.id
                    AND shop.agent_key_hash = sent.agent_key_hash
                    AND shop.version = ({versions}::bigint[])[array_position({shop_ids}, shop.id)]
                  RETURNING shop.id)"

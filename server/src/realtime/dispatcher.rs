@@ -15,12 +15,14 @@ use uuid::Uuid;
 
 use super::events::ShopEvent;
 use super::sockets::{get_room, refresh_access};
+use crate::database::run_with_timeout;
 use crate::shops::summary::load_summaries;
 use crate::state::AppState;
 
 /// The dispatcher has connections of its own, so that slow reads never delay an event. It needs
 /// a second one only because the pool pings a connection before reusing it.
 pub const CONNECTION_COUNT: u32 = 2;
+pub const QUERY_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_MESSAGES_PER_ROUND: usize = 500;
 const EXPIRY_CHECK_INTERVAL: Duration = Duration::from_millis(500);
 
@@ -86,7 +88,7 @@ impl Dispatcher {
                 .extend(shop_ids.filter(|id| !self.summary_expiry_times.contains_key(id)));
         }
         for account_id in changed_account_ids {
-            self.emit(account_id, "access:change", &serde_json::json!({}))
+            self.emit_event(account_id, "access:change", &serde_json::json!({}))
                 .await;
         }
         for event in events {
@@ -97,16 +99,18 @@ impl Dispatcher {
 
     async fn emit_topic_events(&self, event: &ShopEvent) {
         if let Some(change) = &event.tables {
-            self.emit(event.shop_id, "table:update", change).await;
+            self.emit_event(event.shop_id, "table:update", change).await;
         }
         if let Some(change) = &event.inventory {
-            self.emit(event.shop_id, "inventory:change", change).await;
+            self.emit_event(event.shop_id, "inventory:change", change)
+                .await;
         }
         if let Some(change) = &event.invoices {
-            self.emit(event.shop_id, "invoice:change", change).await;
+            self.emit_event(event.shop_id, "invoice:change", change)
+                .await;
         }
         if let Some(change) = &event.activities {
-            self.emit(event.shop_id, "activity:new", change).await;
+            self.emit_event(event.shop_id, "activity:new", change).await;
         }
     }
 
@@ -129,12 +133,13 @@ impl Dispatcher {
         if shop_ids.is_empty() {
             return;
         }
-        match load_summaries(&self.database, shop_ids.clone(), self.state.clock.now()).await {
+        let query = load_summaries(&self.database, shop_ids.clone(), self.state.clock.now());
+        match run_with_timeout(QUERY_TIMEOUT, query).await {
             Ok(summaries) => {
                 for summary in summaries {
                     self.summary_expiry_times
                         .insert(summary.id, summary.expires_at);
-                    self.emit(summary.id, "shop:state", &summary).await;
+                    self.emit_event(summary.id, "shop:state", &summary).await;
                 }
             }
             Err(error) => {
@@ -149,7 +154,7 @@ impl Dispatcher {
     }
 
     /// A socket with a full buffer misses the event, and its ping timeout closes it.
-    async fn emit(&self, room_id: Uuid, event_name: &'static str, payload: &impl Serialize) {
+    async fn emit_event(&self, room_id: Uuid, event_name: &'static str, payload: &impl Serialize) {
         if let Err(error) = self
             .state
             .realtime

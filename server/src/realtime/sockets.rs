@@ -10,9 +10,9 @@ use socketioxide::extract::{SocketRef, TryData};
 use socketioxide::handler::ConnectHandler;
 use uuid::Uuid;
 
-use super::dispatcher::Message;
+use super::dispatcher::{Message, QUERY_TIMEOUT};
 use crate::auth::session::{Session, authenticate_token};
-use crate::database::build_statement;
+use crate::database::{build_statement, run_with_timeout};
 use crate::error::ErrorCode;
 use crate::state::AppState;
 
@@ -72,6 +72,13 @@ async fn authenticate_socket(
     if !state.realtime.is_listening.load(Ordering::SeqCst) {
         return Err(SERVICE_UNAVAILABLE);
     }
+    let authentication = join_rooms(state, socket, token);
+    tokio::time::timeout(QUERY_TIMEOUT, authentication)
+        .await
+        .unwrap_or(Err(SERVICE_UNAVAILABLE))
+}
+
+async fn join_rooms(state: &AppState, socket: &SocketRef, token: &str) -> Result<(), &'static str> {
     let session = authenticate_token(state, token)
         .await
         .map_err(|error| match error.code {
@@ -99,7 +106,7 @@ pub async fn refresh_access(database: &DatabaseConnection, sockets: &[SocketRef]
         .filter_map(get_session)
         .map(|session| session.id)
         .collect();
-    let access = load_session_access(database, session_ids).await.unwrap_or_else(|error| {
+    let access = run_with_timeout(QUERY_TIMEOUT, load_session_access(database, session_ids)).await.unwrap_or_else(|error| {
         tracing::warn!(%error, socket_count = sockets.len(), "cannot check access, closing sockets");
         HashMap::new()
     });

@@ -47,6 +47,7 @@ pub struct InvoiceDetail {
     row: InvoiceRow,
     shift_day: NaiveDate,
     session_id: Option<String>,
+    /// Who made the sale. `history` says who changed it.
     staff_name: String,
     note: Option<String>,
     lines: InvoiceLines,
@@ -68,14 +69,14 @@ pub async fn get_invoice(
     authorized: AuthorizedShop,
     Path(path): Path<ShopRecordPath>,
 ) -> ApiResult<Json<InvoiceDetail>> {
-    let found = select_invoices(&authorized)
+    let invoice_with_table = select_invoices(&authorized)
         .filter(invoice::Column::Id.eq(path.id.0))
         .into_model::<InvoiceWithTable>()
         .one(&state.database)
         .await?
         .ok_or_else(|| ApiError::not_found("invoice"))?;
-    let row = InvoiceRow::from(&found);
-    let invoice = found.invoice;
+    let row = InvoiceRow::from(&invoice_with_table);
+    let invoice = invoice_with_table.invoice;
     let revisions = invoice_revision::Entity::find()
         .filter(invoice_revision::Column::ShopId.eq(invoice.shop_id))
         .filter(invoice_revision::Column::InvoiceId.eq(invoice.id))
@@ -88,7 +89,7 @@ pub async fn get_invoice(
         row,
         shift_day: invoice.shift_day,
         session_id: invoice.session_id,
-        staff_name: invoice.staff_name,
+        staff_name: invoice.seller_name,
         note: invoice.note,
         lines: invoice.lines,
         time_charge: invoice.time_charge,

@@ -119,3 +119,14 @@ async fn repeated_id_with_other_content_is_rejected() {
     );
     assert_eq!(shop.read("activities/A1").await["amount"], 1000);
 }
+
+#[tokio::test]
+async fn cancellation_sent_as_a_negative_amount_counts_as_positive() {
+    let (_server, shop) = start_shop().await;
+    shop.sync(&[build_item_cancel("A1", -25_000, json!({}))])
+        .await;
+    assert_eq!(
+        shop.read("reports?from=2027-01-11&to=2027-01-11").await["cancelledAmount"],
+        25_000
+    );
+}

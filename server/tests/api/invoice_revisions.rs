@@ -13,7 +13,7 @@ async fn start_shop_with_invoice() -> (TestServer, TestShop) {
 }
 
 /// The type and amount of each activity, newest first.
-async fn read_traces(shop: &TestShop) -> Value {
+async fn read_audit_events(shop: &TestShop) -> Value {
     let page = shop.read("activities").await;
     page["items"]
         .as_array()
@@ -37,7 +37,7 @@ async fn deletion_removes_the_revenue_and_records_the_last_total() {
         json!({"revenue": 0, "invoiceCount": 0}),
     );
     assert_eq!(
-        read_traces(&shop).await,
+        read_audit_events(&shop).await,
         json!([["invoice_delete", 100_000]])
     );
 }
@@ -60,7 +60,10 @@ async fn changed_total_is_an_edit_even_when_sent_as_paid() {
     shop.sync(&[build_invoice("I1", 70_000, json!({"revision": 2}))])
         .await;
     assert_eq!(shop.read("invoices/I1").await["status"], "edited");
-    assert_eq!(read_traces(&shop).await, json!([["invoice_edit", -30_000]]));
+    assert_eq!(
+        read_audit_events(&shop).await,
+        json!([["invoice_edit", -30_000]])
+    );
 }
 
 #[tokio::test]
@@ -77,7 +80,7 @@ async fn changed_payment_method_moves_the_amount_and_records_one_edit() {
         &shop.read("sales").await["byMethod"],
         json!({"cash": 0, "card": 100_000}),
     );
-    assert_eq!(read_traces(&shop).await, json!([["invoice_edit", 0]]));
+    assert_eq!(read_audit_events(&shop).await, json!([["invoice_edit", 0]]));
 }
 
 #[tokio::test]
@@ -98,7 +101,7 @@ async fn history_says_who_changed_what_when_and_why() {
 }
 
 #[tokio::test]
-async fn every_revision_within_one_batch_leaves_a_trace() {
+async fn every_revision_within_one_batch_records_an_event() {
     let (_server, shop) = start_shop().await;
     shop.sync(&[
         build_invoice("I1", 100_000, json!({})),
@@ -107,7 +110,7 @@ async fn every_revision_within_one_batch_leaves_a_trace() {
     ])
     .await;
     assert_eq!(
-        read_traces(&shop).await,
+        read_audit_events(&shop).await,
         json!([["invoice_delete", 80_000], ["invoice_edit", -20_000]])
     );
 }
@@ -121,7 +124,7 @@ async fn invoice_first_seen_as_edited_or_deleted_records_its_event() {
     ])
     .await;
     assert_eq!(
-        read_traces(&shop).await,
+        read_audit_events(&shop).await,
         json!([["invoice_delete", 2000], ["invoice_edit", null]])
     );
 }
@@ -141,7 +144,7 @@ async fn restoring_a_deleted_invoice_is_an_edit() {
         collect_field(&shop.read("invoices").await["items"], "status"),
         json!(["edited"])
     );
-    assert_eq!(read_traces(&shop).await[0][0], "invoice_edit");
+    assert_eq!(read_audit_events(&shop).await[0][0], "invoice_edit");
 }
 
 #[tokio::test]
@@ -154,7 +157,10 @@ async fn replayed_and_outdated_revisions_record_nothing() {
     ];
     shop.sync(&revisions).await;
     shop.sync(&revisions).await;
-    assert_eq!(read_traces(&shop).await, json!([["invoice_edit", -30_000]]));
+    assert_eq!(
+        read_audit_events(&shop).await,
+        json!([["invoice_edit", -30_000]])
+    );
     assert_eq!(shop.read("sales").await["revenue"], 70_000);
 }
 
@@ -216,4 +222,16 @@ async fn edit_keeps_the_shift_day_after_the_day_start_changes() {
         collect_field(&report["days"], "revenue"),
         json!([0, 70_000])
     );
+}
+
+#[tokio::test]
+async fn edit_by_someone_else_keeps_the_name_of_the_seller() {
+    let (_server, shop) = start_shop_with_invoice().await;
+    shop.sync(&[build_invoice(
+        "I1",
+        70_000,
+        json!({"revision": 2, "staffName": "Bảo"}),
+    )])
+    .await;
+    assert_eq!(shop.read("invoices/I1").await["staffName"], "Thư");
 }

@@ -289,3 +289,17 @@ async fn low_stock_is_pushed_again_on_the_next_shift_day() {
     sync_stock_levels(&fixture, &[12.0, 8.0], "2027-01-12T04:00:00+07:00").await;
     assert_eq!(fixture.deliver_pushes().await.len(), 2);
 }
+
+#[tokio::test]
+async fn low_stock_is_pushed_when_the_shop_software_leaves_updated_at_unchanged() {
+    let fixture = PushFixture::start().await;
+    for level in [20.0, 2.0] {
+        let item = build_inventory_item(
+            "N1",
+            level,
+            json!({"updatedAt": "2026-06-01T08:00:00+07:00"}),
+        );
+        fixture.shop.sync(&[item]).await;
+    }
+    assert_eq!(fixture.deliver_pushes().await.len(), 1);
+}

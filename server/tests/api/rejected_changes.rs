@@ -196,3 +196,28 @@ async fn rejection_stops_counting_after_seven_days() {
     server.clock.advance(TimeDelta::days(7));
     assert_eq!(shop.read_summary().await["rejectedChangeCount"], 0);
 }
+
+#[tokio::test]
+async fn replay_of_the_stored_revision_does_not_clear_a_rejection() {
+    let (_server, shop) = start_shop().await;
+    shop.sync(&[build_invoice("I1", 1000, json!({}))]).await;
+    shop.try_sync(&[build_invoice(
+        "I1",
+        1000,
+        json!({"revision": 2, "total": null}),
+    )])
+    .await;
+    shop.sync(&[build_invoice("I1", 1000, json!({}))]).await;
+    assert_eq!(shop.read_summary().await["rejectedChangeCount"], 1);
+}
+
+#[tokio::test]
+async fn record_with_an_invalid_id_counts_once() {
+    let (_server, shop) = start_shop().await;
+    shop.try_sync(&[
+        build_free_table("Bàn 1"),
+        build_occupied_table("Bàn 1", "S1", json!({})),
+    ])
+    .await;
+    assert_eq!(shop.read_summary().await["rejectedChangeCount"], 1);
+}

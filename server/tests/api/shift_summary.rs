@@ -1,3 +1,4 @@
+use chrono::TimeDelta;
 use serde_json::{Value, json};
 
 use crate::support::assert_fields;
@@ -10,18 +11,22 @@ const SALE_TIME: &str = "2027-01-11T09:00:00+07:00";
 /// The shop software closed 06:00 to 11:00 with 3 invoices and 300,000. Two of them have synced.
 async fn start_shop_with_closed_shift() -> (TestServer, TestShop) {
     let (server, shop) = start_shop().await;
+    shop.sync(&[
+        build_shift_invoice("I1"),
+        build_shift_invoice("I2"),
+        build_shift_close(),
+    ])
+    .await;
+    (server, shop)
+}
+
+fn build_shift_close() -> Value {
     let shift = json!({
         "openedAt": "2027-01-11T06:00:00+07:00", "revenue": 300_000, "invoiceCount": 3,
         "expectedCash": 300_000, "countedCash": 280_000,
     });
     let close = json!({"type": "shift_close", "targetRef": "shift:Sáng", "occurredAt": "2027-01-11T11:00:00+07:00", "shift": shift});
-    shop.sync(&[
-        build_shift_invoice("I1"),
-        build_shift_invoice("I2"),
-        build_item_cancel("A1", 300_000, close),
-    ])
-    .await;
-    (server, shop)
+    build_item_cancel("A1", 300_000, close)
 }
 
 fn build_shift_invoice(id: &str) -> Value {
@@ -69,7 +74,8 @@ async fn invoices_of_other_shifts_are_left_out() {
 
 #[tokio::test]
 async fn changes_after_the_close_are_not_a_sync_gap() {
-    let (_server, shop) = start_shop_with_closed_shift().await;
+    let (server, shop) = start_shop_with_closed_shift().await;
+    server.clock.advance(TimeDelta::minutes(1));
     shop.sync(&[
         build_invoice(
             "I1",
@@ -94,4 +100,13 @@ async fn invoice_deleted_during_the_shift_does_not_count() {
         &read_shift(&shop).await,
         json!({"syncedRevenue": 100_000, "syncedInvoiceCount": 1}),
     );
+}
+
+#[tokio::test]
+async fn undated_edit_that_arrives_before_the_close_belongs_to_the_shift() {
+    let (_server, shop) = start_shop().await;
+    let edit = build_invoice("I1", 60_000, json!({"createdAt": SALE_TIME, "revision": 2}));
+    shop.sync(&[build_shift_invoice("I1"), edit, build_shift_close()])
+        .await;
+    assert_eq!(read_shift(&shop).await["syncedRevenue"], 60_000);
 }

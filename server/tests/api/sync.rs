@@ -1,9 +1,10 @@
 //! Sequences, retries and limits of the agent protocol.
 
 use futures_util::future::join_all;
+use quanlive_server::entities::shop;
 use quanlive_server::shops::provisioning::rotate_agent_key;
 use reqwest::Method;
-use sea_orm::ConnectionTrait;
+use sea_orm::{ConnectionTrait, EntityTrait, TransactionTrait};
 use serde_json::json;
 
 use crate::support::assert_fields;
@@ -281,5 +282,50 @@ async fn backlog_of_5000_changes_reports_progress_and_ends_exact() {
     assert_fields(
         &shop.read_summary().await,
         json!({"invoiceCount": 5000, "revenue": 5000 * 5001 / 2}),
+    );
+}
+
+#[tokio::test]
+async fn locked_shop_does_not_hold_up_other_shops() {
+    let (server, locked_shop) = start_shop().await;
+    let other_shop = server.create_linked_shop(&locked_shop.owner).await;
+    let transaction = server.state.database.begin().await.unwrap();
+    shop::Entity::delete_by_id(locked_shop.id)
+        .exec(&transaction)
+        .await
+        .unwrap();
+
+    let shops = [
+        &locked_shop,
+        &locked_shop,
+        &locked_shop,
+        &locked_shop,
+        &other_shop,
+    ];
+    let statuses = join_all(shops.map(async |shop| shop.send_batch(1, &[]).await.status)).await;
+    assert_eq!(statuses, [503, 503, 503, 503, 200]);
+}
+
+#[tokio::test]
+async fn large_body_is_not_parsed_without_a_valid_key() {
+    let (server, _shop) = start_shop().await;
+    let request = server
+        .anonymous
+        .with_token("unknown")
+        .build_request(Method::POST, "/v1/agent/sync");
+    send_request(request.body("x".repeat(20_000)))
+        .await
+        .assert_error(401, "agent_key_invalid");
+}
+
+#[tokio::test]
+async fn body_may_start_with_a_byte_order_mark() {
+    let (_server, shop) = start_shop().await;
+    let request = shop.agent.build_request(Method::POST, "/v1/agent/sync");
+    assert_eq!(
+        send_request(request.body(format!("\u{feff}{}", shop.build_batch(1, &[]))))
+            .await
+            .status,
+        200
     );
 }

@@ -185,3 +185,19 @@ async fn removed_table_is_not_found() {
         .await
         .assert_error(404, "not_found");
 }
+
+#[tokio::test]
+async fn last_session_of_a_free_table_does_not_replace_the_transferred_one() {
+    let (_server, shop) = start_shop().await;
+    shop.sync(&[build_hourly_room("T2")]).await;
+    shop.sync(&[build_table(
+        "T1",
+        "free",
+        build_session("S1", json!({"lines": []})),
+    )])
+    .await;
+    assert_fields(
+        &shop.read("tables/T2").await,
+        json!({"subtotal": 105_000, "closedAt": null}),
+    );
+}
