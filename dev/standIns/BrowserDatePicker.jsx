@@ -3,7 +3,7 @@ import { Button, Sheet } from '../../src/components';
 import { fontFamilies, useTheme } from '../../src/theme';
 
 /** @param {import('../../src/services/types').DatePickerProps} props */
-export function BrowserDatePicker({ title, day, minDay, maxDay, onConfirm, onDismiss }) {
+export function BrowserDatePicker({ title, day, maxDay, onConfirm, onDismiss }) {
   const { colors, dark, radius } = useTheme();
   const [input, setInput] = useState({ day, isValid: true });
   return (
@@ -13,7 +13,6 @@ export function BrowserDatePicker({ title, day, minDay, maxDay, onConfirm, onDis
         type="date"
         aria-label="Date"
         value={input.day}
-        min={minDay}
         max={maxDay}
         onChange={({ target }) => setInput({ day: target.value, isValid: target.validity.valid })}
         style={{

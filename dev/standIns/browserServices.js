@@ -45,6 +45,8 @@ async function downloadFile({ name, mimeType, content }) {
 /** Replaces the device services that a browser lacks. */
 export const browserServices = {
   tokenStorage: AsyncStorage,
+  fileCache: { clear: async () => {} },
+  installation: { isNew: async () => false, markAsUsed: async () => {} },
   network: browserNetwork,
   photoLibrary: browserPhotoLibrary,
   DatePicker: BrowserDatePicker,

@@ -12,6 +12,7 @@ export function createFakePushGateway(overrides) {
     // The user's answer to the permission prompt.
     promptResult: 'granted',
     deviceToken: { token: `fake-${Math.random().toString(36).slice(2)}`, platform: 'android' },
+    dismissalCount: 0,
     registeredTokens: new Set(),
     // A tap that started the app.
     launchTap: null,
@@ -34,7 +35,10 @@ export function createFakePushGateway(overrides) {
         await saveToken(token, platform);
         fake.registeredTokens.add(token);
       },
-      unregister: async (token) => fake.registeredTokens.delete(token),
+      unregister: async () => fake.registeredTokens.clear(),
+      dismissNotifications: async () => {
+        fake.dismissalCount += 1;
+      },
       addTokenListener: (listener) => addListener(tokenListeners, listener),
       addTapListener: (listener) => {
         if (fake.launchTap) listener(fake.launchTap);

@@ -20,4 +20,5 @@ export const getStaffSummaryResource = (shopId, range) =>
     topics,
     params: range,
     requiresReporting: Boolean(range),
+    isDayBound: !range,
   });

@@ -13,4 +13,9 @@ export const getShopReportResource = (shopId, range) =>
 
 /** @param {DayRange} range */
 export const getChainReportResource = (range) =>
-  createAccountResource('/v1/reports/chain', { params: range, requiresReporting: true });
+  createAccountResource('/v1/reports/chain', {
+    topics: ['invoices', 'activities'],
+    params: range,
+    minRefetchIntervalMs: 5000,
+    requiresReporting: true,
+  });

@@ -10,6 +10,7 @@
  * @property {string[]} [topics] The `topicVersions` entries that make the data stale.
  * @property {number} [minRefetchIntervalMs] The throttle of automatic refetches.
  * @property {boolean} [requiresReporting] Drops the data when reporting is switched off.
+ * @property {boolean} [isDayBound] Drops the data when the shift day changes.
  * @property {boolean} [isTransient] Keeps the data off the device, as for search results.
  */
 

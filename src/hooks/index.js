@@ -1,3 +1,4 @@
+export { useAnnouncement } from './useAnnouncement';
 export { useApiForm } from './useApiForm';
 export { useFormat } from './useFormat';
 export { useRefresh } from './useRefresh';

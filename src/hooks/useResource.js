@@ -1,29 +1,40 @@
 import { useIsFocused } from '@react-navigation/native';
 import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { keepNewerRows } from '../realtime/rowPatches';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { isDisconnected } from '../stores/connectionStore';
 import { keepFirstPage } from '../stores/deviceCache';
+import { selectShops } from '../stores/shopsStore';
+import { hasIncompleteFigures } from '../utils/shopStatus';
+import { getRequiredVersion, useAutomaticRefetch } from './useAutomaticRefetch';
 import { useRefresh } from './useRefresh';
-import { useConnectionStatus, useShop } from './useStores';
+import { useConnectionStatus } from './useStores';
 
-const MIN_REFETCH_INTERVAL_MS = 1000;
-// A summary can precede the event that patches the data; this delay lets the patch arrive.
-const PATCH_GRACE_MS = 250;
+const OUTDATED_DELAY_MS = 700;
+const MAX_UNMARKED_AGE_MS = 15_000;
 const TRANSIENT_RETENTION_MS = 60_000;
 
 /** @typedef {import('../api/resources').Resource} Resource */
 
+/** A response across shops has no version, so it takes the state of the shops at its request. */
+const addChainState = (response, resource, shopsState) => ({
+  ...response,
+  version: getRequiredVersion(shopsState, resource),
+  incompleteShopIds: selectShops(shopsState)
+    .filter(hasIncompleteFigures)
+    .map(({ id }) => id),
+});
+
 function useQueryOptions(resource, { isEnabled = true, keepsPreviousData = false }) {
   const isFocused = useIsFocused();
   const isOffline = useConnectionStatus() === 'offline';
-  const { key, topics, requiresReporting, isTransient } = resource;
+  const { key, topics, requiresReporting, isDayBound, isTransient } = resource;
   return {
     queryKey: key,
     enabled: isEnabled && isFocused && !isOffline,
-    meta: { topics, requiresReporting, isTransient },
+    meta: { topics, requiresReporting, isDayBound, isTransient },
     // Data with topics stays fresh until its version is behind; other data refetches on focus.
     staleTime: topics ? Infinity : 0,
     ...(isTransient && { gcTime: TRANSIENT_RETENTION_MS }),
@@ -31,63 +42,27 @@ function useQueryOptions(resource, { isEnabled = true, keepsPreviousData = false
   };
 }
 
-/**
- * Refetches, throttled, when the shop reports a newer version or `refreshInSeconds` has passed.
- * Returns whether the data is current: loaded, not being refetched and not behind the shop.
- */
-function useAutomaticRefetch(resource, query, data, isEnabled) {
-  const { shopId, topics = [], minRefetchIntervalMs = MIN_REFETCH_INTERVAL_MS } = resource;
-  const { dataUpdatedAt, errorUpdatedAt, isFetching, refetch } = query;
-  const requiredVersion = useShop(shopId, ({ topicVersions }) =>
-    Math.max(0, ...topics.map((topic) => topicVersions[topic])),
-  );
-  const isIdle = isEnabled && !isFetching;
-  const isBehind = requiredVersion > data?.version;
-  const settledAt = Math.max(dataUpdatedAt, errorUpdatedAt);
-  // A refetch requests every loaded page, so a longer list refetches less often.
-  const intervalMs = minRefetchIntervalMs * (query.data?.pages?.length ?? 1);
-
-  // One attempt per version: a failure is shown to the user, not retried in a loop.
-  const attempt = `${hashKey(resource.key)}@${requiredVersion}`;
-  const lastAttempt = useRef(null);
-  const refetchVersion = useEffectEvent(() => {
-    lastAttempt.current = attempt;
-    refetch({ cancelRefetch: false });
-  });
-  const versionTimer = useRef(null);
+/** Whether old data has been waiting for its refetch for longer than a routine one takes. */
+function useIsOutdated(isAwaitingData, dataUpdatedAt) {
+  const [outdatedAt, setOutdatedAt] = useState(null);
   useEffect(() => {
-    if (!isIdle || !isBehind || lastAttempt.current === attempt) {
-      clearTimeout(versionTimer.current);
-      versionTimer.current = null;
-      return;
-    }
-    // A running timer is kept, so that a stream of events cannot postpone the refetch.
-    const delayMs = Math.min(settledAt + intervalMs - Date.now(), intervalMs);
-    versionTimer.current ??= setTimeout(
-      () => {
-        versionTimer.current = null;
-        refetchVersion();
-      },
-      Math.max(delayMs, PATCH_GRACE_MS),
-    );
-  }, [attempt, intervalMs, isBehind, isIdle, settledAt]);
-  useEffect(() => () => clearTimeout(versionTimer.current), []);
-
-  const refreshInSeconds = data?.refreshInSeconds ?? null;
-  useEffect(() => {
-    if (!isIdle || refreshInSeconds === null) return undefined;
-    const dueAt = settledAt + Math.max(refreshInSeconds * 1000, intervalMs);
-    const timer = setTimeout(() => refetch({ cancelRefetch: false }), dueAt - Date.now());
-    return () => clearTimeout(timer);
-  }, [intervalMs, isIdle, refetch, refreshInSeconds, settledAt]);
-
-  return isIdle && query.isSuccess && !isBehind;
+    if (!isAwaitingData) return undefined;
+    const delayMs = Math.max(OUTDATED_DELAY_MS, dataUpdatedAt + MAX_UNMARKED_AGE_MS - Date.now());
+    const timer = setTimeout(() => setOutdatedAt(dataUpdatedAt), delayMs);
+    return () => {
+      clearTimeout(timer);
+      setOutdatedAt(null);
+    };
+  }, [dataUpdatedAt, isAwaitingData]);
+  return isAwaitingData && outdatedAt === dataUpdatedAt;
 }
 
 function useResourceState(resource, query, data, isEnabled) {
   const { session } = useRuntime();
   const status = useConnectionStatus();
-  const isCurrent = useAutomaticRefetch(resource, query, data, isEnabled);
+  const isBehind = useAutomaticRefetch(resource, query, data, isEnabled);
+  const isAwaitingData = isEnabled && data !== undefined && (isBehind || query.isRefetching);
+  const isOutdated = useIsOutdated(isAwaitingData, query.dataUpdatedAt);
   const refreshState = useRefresh(() =>
     Promise.all([query.refetch(), isDisconnected(status) && session.reconnect()]),
   );
@@ -96,7 +71,9 @@ function useResourceState(resource, query, data, isEnabled) {
     shopId: resource.shopId,
     data,
     error: query.isFetching ? null : query.error,
-    isCurrent,
+    isBehind,
+    isCurrent: isEnabled && query.isSuccess && !query.isFetching && !isBehind,
+    isOutdated,
     updatedAt: query.dataUpdatedAt || null,
   };
 }
@@ -108,14 +85,17 @@ function useResourceState(resource, query, data, isEnabled) {
  * @param {{isEnabled?: boolean, keepsPreviousData?: boolean}} [options]
  */
 export function useResource(resource, options = {}) {
-  const { api } = useRuntime();
+  const { api, stores } = useRuntime();
   const queryOptions = useQueryOptions(resource, options);
   const query = useQuery({
     ...queryOptions,
     queryFn: async ({ client, queryKey, signal }) => {
-      const heldBefore = client.getQueryData(queryKey);
+      const cachedBefore = client.getQueryData(queryKey);
+      const shopsBefore = stores.shops.getState();
       const response = await api.get(resource.url, { params: resource.params, signal });
-      return keepNewerRows(response, heldBefore, client.getQueryData(queryKey));
+      if (resource.topics && !resource.shopId)
+        return addChainState(response, resource, shopsBefore);
+      return keepNewerRows(response, cachedBefore, client.getQueryData(queryKey));
     },
   });
   return useResourceState(resource, query, query.data, queryOptions.enabled);

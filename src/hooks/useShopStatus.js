@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { getSyncState, hasShiftDayEnded, isShopStale } from '../utils/shopStatus';
+import {
+  getRevenueLabel,
+  getSyncState,
+  hasShiftDayEnded,
+  hasSyncWarning,
+  isShopStale,
+} from '../utils/shopStatus';
 import { useFormat } from './useFormat';
 import { useConnectionStatus, useServerNow, useShop } from './useStores';
 
@@ -35,10 +41,8 @@ export function useShopStatus(shopId) {
       description: describeSync(shop, state),
       isStale: isShopStale(shop, connectionStatus),
       isPastDay,
-      hasWarning: shop.hasClockWarning || shop.rejectedChangeCount > 0,
-      revenueLabel: isPastDay
-        ? t('common.revenueOnDay', { day: formatDay(shop.shiftDay) })
-        : t('common.revenueToday'),
+      hasWarning: hasSyncWarning(shop),
+      revenueLabel: getRevenueLabel(t, formatDay, { isPastDay, shiftDay: shop.shiftDay }),
     };
   });
 }

@@ -27,13 +27,13 @@ export const useShops = () => useShopsStore(selectShops);
 
 /** Returns the id, name, photo and timezone of each shop that the account owns. */
 export function useOwnedShops() {
-  const heldShops = useRef([]);
+  const cachedShops = useRef([]);
   return useShopsStore((state) => {
     const shops = selectShops(state)
       .filter(({ role }) => role === 'owner')
       .map(({ id, name, photoUrl, timezone }) => ({ id, name, photoUrl, timezone }));
-    heldShops.current = replaceEqualDeep(heldShops.current, shops);
-    return heldShops.current;
+    cachedShops.current = replaceEqualDeep(cachedShops.current, shops);
+    return cachedShops.current;
   });
 }
 

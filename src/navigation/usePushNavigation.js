@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useConnectionStatus, useShop, useShopsStore, useShowNotice } from '../hooks';
+import { useShop, useShopsStore, useShowNotice } from '../hooks';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 /** Returns the routes to place above Chain overview for a push. */
@@ -27,14 +27,21 @@ function getTargetRoutes({ shopId, targetRef }) {
 export function usePushNavigation(navigationRef, isReady) {
   const { t } = useTranslation();
   const showNotice = useShowNotice();
-  const { store } = useRuntime().push;
+  const {
+    push: { store },
+    session,
+  } = useRuntime();
   const tap = useStore(store, ({ pendingTap }) => pendingTap);
   const hasShop = useShop(tap?.shopId, () => true);
-  const isLoaded = useShopsStore((state) => state.isLoaded);
-  const isConnecting = useConnectionStatus() === 'connecting';
+  // A cached list can predate the access, so only a list received after the tap can deny it.
+  const hasNewerList = useShopsStore(({ listCount }) => listCount > tap?.listCount);
 
   useEffect(() => {
-    if (!isReady || !tap || !isLoaded || (!hasShop && isConnecting)) return;
+    if (!isReady || !tap) return;
+    if (!hasShop && !hasNewerList) {
+      session.refreshShops();
+      return;
+    }
     store.setState({ pendingTap: null });
     if (!hasShop) {
       showNotice(t('common.accessLost'));
@@ -42,5 +49,5 @@ export function usePushNavigation(navigationRef, isReady) {
     }
     const routes = [navigationRef.getRootState().routes[0], ...getTargetRoutes(tap)];
     navigationRef.reset({ index: routes.length - 1, routes });
-  }, [hasShop, isConnecting, isLoaded, isReady, navigationRef, showNotice, store, t, tap]);
+  }, [hasNewerList, hasShop, isReady, navigationRef, session, showNotice, store, t, tap]);
 }

@@ -67,7 +67,7 @@ export function startLiveSync({ services, api, stores, queryClient, token, onSes
     onReconnectingChange: (isReconnecting) => connectionStore.setState({ isReconnecting }),
   });
 
-  function resume() {
+  function resumeSync() {
     isActive = true;
     const { updatedAt, updateClock } = shopsStore.getState();
     updateClock();
@@ -78,7 +78,7 @@ export function startLiveSync({ services, api, stores, queryClient, token, onSes
     return refreshAll();
   }
 
-  function pause() {
+  function pauseSync() {
     isActive = false;
     clearTimeout(retryTimer);
     shopsRequest?.abort();
@@ -87,8 +87,8 @@ export function startLiveSync({ services, api, stores, queryClient, token, onSes
 
   function updateActivity() {
     const shouldBeActive = isForeground && connectionStore.getState().isDeviceOnline;
-    if (shouldBeActive && !isActive) resume();
-    if (!shouldBeActive && isActive) pause();
+    if (shouldBeActive && !isActive) resumeSync();
+    if (!shouldBeActive && isActive) pauseSync();
   }
 
   const clockTimer = setInterval(shopsStore.getState().updateClock, CLOCK_INTERVAL_MS);
@@ -104,12 +104,12 @@ export function startLiveSync({ services, api, stores, queryClient, token, onSes
 
   return {
     checkServer,
-    refreshShops,
-    reconnect: () => isActive && resume(),
+    refreshShops: () => isActive && refreshShops(),
+    reconnect: () => isActive && resumeSync(),
     stop() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       clearInterval(clockTimer);
-      pause();
+      pauseSync();
       cancelBatch();
       connectionStore.setState({ isServerReachable: true, hasCurrentShops: false });
     },

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import {
   createDeferredReply,
   createErrorReply,
@@ -137,4 +138,23 @@ test('returns to Sign in when the socket is refused as session_expired', async (
   emitter.disconnect();
 
   expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
+});
+
+test('clears cached files when a shop is lost', async () => {
+  const { device, emit, server } = await renderLiveApp();
+  device.fileCache.clear.mockClear();
+  server.setRoutes({ [SHOPS_ROUTE]: { shops: [] } });
+  emit('access:change', {});
+
+  await waitFor(() => expect(device.fileCache.clear).toHaveBeenCalled());
+});
+
+test('announces the offline banner where aria-live has no effect', async () => {
+  const { setOnline } = await renderLiveApp();
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  setOnline(false);
+
+  const expectedTexts =
+    Platform.OS === 'ios' ? ["You're offline. Showing figures saved at 19:42."] : [];
+  expect(announce.mock.calls.map(([text]) => text)).toEqual(expectedTexts);
 });

@@ -12,18 +12,18 @@ export function applyRowPatch(list, { items, removedIds, version }) {
 
 /**
  * Keeps the rows that events patched while `response` was in flight, if it is older than they are.
- * `heldBefore` and `heldAfter` are the cached list at the start and the end of the request.
+ * `cachedBefore` and `cachedAfter` are the cached list at the start and the end of the request.
  */
-export function keepNewerRows(response, heldBefore, heldAfter) {
+export function keepNewerRows(response, cachedBefore, cachedAfter) {
   const isOutdated =
-    heldBefore && heldAfter !== heldBefore && heldAfter?.version > response.version;
+    cachedBefore && cachedAfter !== cachedBefore && cachedAfter?.version > response.version;
   if (!isOutdated) return response;
 
-  const unpatchedRows = new Set(heldBefore.items);
+  const unpatchedRows = new Set(cachedBefore.items);
   const responseRows = new Map(response.items.map((row) => [row.id, row]));
-  const items = heldAfter.items.map((row) =>
+  const items = cachedAfter.items.map((row) =>
     unpatchedRows.has(row) ? (responseRows.get(row.id) ?? row) : row,
   );
-  const refreshInSeconds = response.refreshInSeconds ?? heldAfter.refreshInSeconds;
-  return { ...response, items, refreshInSeconds, version: heldAfter.version };
+  const refreshInSeconds = response.refreshInSeconds ?? cachedAfter.refreshInSeconds;
+  return { ...response, items, refreshInSeconds, version: cachedAfter.version };
 }

@@ -36,6 +36,7 @@ export function createRuntime(services) {
   });
   const deviceCache = createDeviceCache({
     storage: services.cacheStorage,
+    appVersion: services.config.version,
     shopsStore: stores.shops,
     queryClient,
   });
@@ -66,9 +67,16 @@ export function createRuntime(services) {
     if (hasBecomeLive) syncSettings();
   }
 
+  function handleShopsChange({ isLoaded, shopIds, shopsById }, previous) {
+    if (!isLoaded || !previous.isLoaded || shopIds === previous.shopIds) return;
+    push.registerDevice();
+    // The image cache has no index by shop, so a lost shop's photos go with all the others.
+    if (previous.shopIds.some((id) => !(id in shopsById))) services.fileCache.clear();
+  }
+
   function handleAppStateChange(isForeground) {
     if (!isForeground) {
-      deviceCache.flush();
+      deviceCache.flushWrites();
       return;
     }
     // The language and the notification permission may have changed in the phone's settings.
@@ -81,9 +89,7 @@ export function createRuntime(services) {
     const subscriptions = [
       stores.preferences.subscribe(applyLanguage),
       stores.connection.subscribe(handleConnectionChange),
-      stores.shops.subscribe(({ shopIds }, previous) => {
-        if (previous.isLoaded && shopIds !== previous.shopIds) push.registerDevice();
-      }),
+      stores.shops.subscribe(handleShopsChange),
       services.network.subscribe((isDeviceOnline) =>
         stores.connection.setState({ isDeviceOnline }),
       ),

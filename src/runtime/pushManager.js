@@ -8,7 +8,8 @@ export function createPushManager({ services, api, stores, i18n }) {
   const gateway = services.createPushGateway((token, platform) =>
     saveDeviceToken(api, { token, platform, language: i18n.language }),
   );
-  const holdTap = (pendingTap) => store.setState({ pendingTap });
+  const setPendingTap = (tap) =>
+    store.setState({ pendingTap: { ...tap, listCount: stores.shops.getState().listCount } });
   let deviceToken = null;
   let registrationKey = null;
   let hasRequestedPermission = false;
@@ -45,18 +46,19 @@ export function createPushManager({ services, api, stores, i18n }) {
 
   return {
     store,
+    dismissNotifications: gateway.dismissNotifications,
     registerDevice,
     requestPermission,
     async unregisterDevice() {
       store.setState({ pendingTap: null });
       // The server also drops the token with the session, so a failure here is harmless.
-      if (deviceToken) gateway.unregister(deviceToken).catch(noop);
+      gateway.unregister(deviceToken).catch(noop);
       deviceToken = null;
     },
     /** Listens for taps, deep links and new tokens. Returns the functions that unsubscribe. */
     subscribe: () => [
-      gateway.addTapListener(holdTap),
-      services.addLinkListener(holdTap),
+      gateway.addTapListener(setPendingTap),
+      services.addLinkListener(setPendingTap),
       gateway.addTokenListener(registerToken),
     ],
   };

@@ -72,6 +72,17 @@ describe('registration', () => {
     expect(screen.queryByText('Notifications are off on this phone')).toBeNull();
   });
 
+  test('unregisters the token on a sign-out after an offline start', async () => {
+    const { device } = await renderApp();
+    await waitFor(() => expect(device.push.registeredTokens.size).toBe(1));
+    screen.unmount();
+    device.network.set(false);
+    const { runtime } = await renderApp({ device });
+    await act(() => runtime.session.signOut());
+
+    expect(device.push.registeredTokens.size).toBe(0);
+  });
+
   test('unregisters the token on sign-out', async () => {
     const { device, runtime } = await renderApp();
     await waitFor(() => expect(device.push.registeredTokens.size).toBe(1));
@@ -118,6 +129,17 @@ describe('a tap', () => {
     expect(await screen.findByText('You no longer have access to this shop.')).toBeOnTheScreen();
     expect(getRoute().name).toBe('ChainOverview');
     expect(server.getRequests('GET /v1/shops/.+')).toHaveLength(0);
+  });
+
+  test('for a shop that is not cached yet waits for the connection', async () => {
+    const { device, getRoute, server, setOnline } = await renderApp({ shops: [] });
+    await screen.findByText('No shops linked');
+    setOnline(false);
+    act(() => device.push.fireTap(createTap('inventory:milk')));
+    server.setRoutes({ 'GET /v1/shops': { shops: [createShop()] } });
+    setOnline(true);
+
+    await waitFor(() => expect(getRoute().name).toBe('Inventory'));
   });
 
   test('on a deep link opens the shop', async () => {

@@ -16,11 +16,15 @@ export function createSessionManager({ services, api, stores, queryClient, devic
   let signOutRetryTimer = null;
   let isEnding = false;
 
+  /** Removes what a user leaves outside the device cache. A failure does not block the session. */
+  const clearUserContent = () =>
+    Promise.allSettled([services.fileCache.clear(), push.dismissNotifications()]);
+
   async function openSession({ token, account }, isNewSignIn) {
     // Subscribed before the cache, so that a lost shop's data is gone when the cache is written.
     stopReconciling = reconcileQueriesWithShops(queryClient, stores.shops);
     const hasCache = await deviceCache.open(account.id);
-    if (!hasCache) await services.imageCache.clear();
+    if (!hasCache) await clearUserContent();
     stores.session.setState({ token, account, isNewSignIn, expiredEmail: null });
     liveSync = startLiveSync({
       services,
@@ -28,7 +32,7 @@ export function createSessionManager({ services, api, stores, queryClient, devic
       stores,
       queryClient,
       token,
-      onSessionExpired: expire,
+      onSessionExpired: expireSession,
     });
   }
 
@@ -43,21 +47,21 @@ export function createSessionManager({ services, api, stores, queryClient, devic
   }
 
   /** Returns to Sign in and keeps the cache for the same account. */
-  async function expire() {
+  async function expireSession() {
     const { account } = stores.session.getState();
     if (!account || isEnding) return;
-    deviceCache.flush();
+    deviceCache.flushWrites();
     closeSession(account.email);
     await storage.removeSession();
   }
 
   /** Removes the session and everything that it left on the phone. */
-  async function erase() {
+  async function eraseSession() {
     closeSession();
     await Promise.all([
       storage.removeSession(),
       deviceCache.clear(),
-      services.imageCache.clear(),
+      clearUserContent(),
       push.unregisterDevice(),
     ]);
   }
@@ -85,7 +89,7 @@ export function createSessionManager({ services, api, stores, queryClient, devic
   }
 
   return {
-    expire,
+    expire: expireSession,
     setAccount,
     sendPendingSignOuts,
     checkServer: () => liveSync?.checkServer(),
@@ -94,18 +98,24 @@ export function createSessionManager({ services, api, stores, queryClient, devic
 
     async restore() {
       const session = await storage.readSession();
-      if (session) await openSession(session, false);
+      if (session && (await services.installation.isNew())) {
+        await storage.addPendingSignOut(session.token);
+        await storage.removeSession();
+      } else if (session) {
+        await openSession(session, false);
+      }
       stores.session.setState({ isRestored: true });
     },
 
     async start(session) {
+      await services.installation.markAsUsed();
       await storage.writeSession(session);
       await openSession(session, true);
     },
 
     async signOut() {
       await storage.addPendingSignOut(stores.session.getState().token);
-      await erase();
+      await eraseSession();
       sendPendingSignOuts();
     },
 
@@ -114,7 +124,7 @@ export function createSessionManager({ services, api, stores, queryClient, devic
       isEnding = true;
       try {
         await sendRequest();
-        await erase();
+        await eraseSession();
       } finally {
         isEnding = false;
       }
@@ -125,24 +135,25 @@ export function createSessionManager({ services, api, stores, queryClient, devic
      * the stored account stays, and the next reconnect tries again.
      */
     async syncAccount(language) {
-      const heldAccount = stores.session.getState().account;
-      if (!heldAccount) return;
+      const cachedAccount = stores.session.getState().account;
+      if (!cachedAccount) return;
       const request =
-        heldAccount.language === language ? getAccount(api) : updateAccount(api, { language });
+        cachedAccount.language === language ? getAccount(api) : updateAccount(api, { language });
       const account = await request.catch(noop);
-      if (account && stores.session.getState().account === heldAccount) await setAccount(account);
+      if (account && stores.session.getState().account === cachedAccount) await setAccount(account);
     },
 
-    /** Drops every held figure and loads the shops again. */
+    /** Drops every cached figure and loads the shops again. */
     discardData() {
       queryClient.clear();
       stores.shops.getState().reset();
+      deviceCache.removeSnapshot();
       liveSync?.refreshShops();
     },
 
     stop() {
       clearTimeout(signOutRetryTimer);
-      deviceCache.flush();
+      deviceCache.flushWrites();
       closeSession();
     },
   };

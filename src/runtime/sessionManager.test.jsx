@@ -57,6 +57,15 @@ describe('a cold start', () => {
     expect(screen.getByText(/Nothing is saved for this screen yet/)).toBeOnTheScreen();
   });
 
+  test('after a reinstall revokes the session that the keychain kept', async () => {
+    const device = createFakeDevice();
+    device.installation.isNew.mockResolvedValue(true);
+    const { server } = await renderApp({ device });
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    await waitFor(() => expect(server.getRequests(SIGN_OUT_ROUTE)).toHaveLength(1));
+  });
+
   test('labels figures from an earlier shift day with that day', async () => {
     const device = await createUsedDevice();
     editCache(device, ({ clockSkewMs }) => ({ clockSkewMs: clockSkewMs + 12 * HOUR_MS }));
@@ -69,7 +78,7 @@ describe('a cold start', () => {
   test.each([
     ['truncated', ({ cacheStorage }) => cacheStorage.values.set(CACHE_KEY, '{"version":1,"sho')],
     ['malformed', (device) => editCache(device, () => ({ shops: [{ id: 'a', revenue: 'x' }] }))],
-    ['of another version', (device) => editCache(device, () => ({ version: 0 }))],
+    ['of another version', (device) => editCache(device, () => ({ version: '0.9.0' }))],
   ])('discards a cache that is %s', async (description, damageCache) => {
     const device = await createUsedDevice();
     damageCache(device);
@@ -102,14 +111,16 @@ describe('an expired session', () => {
     expect(await screen.findByText('Mộc Coffee')).toBeOnTheScreen();
   });
 
-  test('drops the cache when a different user signs in', async () => {
+  test('drops the cache and the notifications when a different user signs in', async () => {
     const { device, server } = await renderExpiredApp();
+    device.push.dismissalCount = 0;
     const account = createAccount({ id: '0a000000-0000-4000-8000-000000000002' });
     server.setRoutes({ 'POST /v1/auth/sign-in': { token: 'other-token', account } });
     await signIn('bao@example.com');
 
     await screen.findByText('All shops');
     expect(screen.queryByText('Mộc Coffee')).toBeNull();
+    expect(device.push.dismissalCount).toBe(1);
     expect(device.cacheStorage.values.has(CACHE_KEY)).toBe(false);
   });
 });
@@ -125,11 +136,11 @@ describe('sign-out', () => {
 
   test('clears the cache, the images and the stored token', async () => {
     const { device } = await renderProfile();
-    device.imageCache.clear.mockClear();
+    device.fileCache.clear.mockClear();
     await signOut();
 
     expect(device.cacheStorage.values.has(CACHE_KEY)).toBe(false);
-    expect(device.imageCache.clear).toHaveBeenCalled();
+    expect(device.fileCache.clear).toHaveBeenCalled();
     await waitFor(() =>
       expect([...device.tokenStorage.values.values()].join()).not.toContain(TOKEN),
     );

@@ -6,8 +6,7 @@ import { Button, Sheet } from '../components';
 import { useTheme } from '../theme';
 import { convertDayToLocalDate, convertLocalDateToDay } from '../utils/time';
 
-const getLimits = ({ minDay, maxDay }) => ({
-  minimumDate: minDay && convertDayToLocalDate(minDay),
+const getLimits = ({ maxDay }) => ({
   maximumDate: maxDay && convertDayToLocalDate(maxDay),
 });
 

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { Image } from 'expo-image';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
@@ -8,7 +7,9 @@ import { io } from 'socket.io-client';
 import { DatePicker } from './DatePicker';
 import { addLinkListener } from './deepLinks';
 import { appState, network } from './deviceState';
+import { fileCache } from './fileCache';
 import { shareFile } from './fileSharing';
+import { installation } from './installation';
 import { photoLibrary } from './photoLibrary';
 import { createPushGateway } from './pushGateway';
 
@@ -23,7 +24,8 @@ export const deviceServices = {
   },
   tokenStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
   cacheStorage: AsyncStorage,
-  imageCache: { clear: () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]) },
+  fileCache,
+  installation,
   createSocket: io,
   network,
   appState,

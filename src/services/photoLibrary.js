@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { createUserFileDirectory } from './fileCache';
 
 const JPEG_QUALITY = 0.85;
 
@@ -22,7 +23,9 @@ export const photoLibrary = {
     });
     if (canceled) return null;
     const [{ uri, width, height }] = assets;
-    return { uri, width, height, byteCount: new File(uri).size };
+    const file = new File(uri);
+    await file.move(createUserFileDirectory());
+    return { uri: file.uri, width, height, byteCount: file.size };
   },
 
   async resizePhoto({ uri, width, height }, size) {

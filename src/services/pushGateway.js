@@ -42,10 +42,9 @@ export function createPushGateway(saveToken) {
 
     register: saveToken,
 
-    async unregister() {
-      await Notifications.dismissAllNotificationsAsync();
-      await Notifications.unregisterForNotificationsAsync();
-    },
+    unregister: Notifications.unregisterForNotificationsAsync,
+
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
 
     addTokenListener(listener) {
       const subscription = Notifications.addPushTokenListener((token) =>

@@ -6,7 +6,8 @@
  * @property {{apiUrl: string, privacyPolicyUrl?: string, version: string}} config
  * @property {KeyValueStorage} tokenStorage Encrypted storage for the session.
  * @property {KeyValueStorage} cacheStorage
- * @property {{clear: () => Promise<unknown>}} imageCache
+ * @property {{clear: () => Promise<unknown>}} fileCache Images, picked photos and shared reports.
+ * @property {{isNew: () => Promise<boolean>, markAsUsed: () => Promise<void>}} installation
  * @property {typeof import('socket.io-client').io} createSocket
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} network
  * @property {{subscribe: (listener: (isForeground: boolean) => void) => () => void}} appState
@@ -36,7 +37,8 @@
  * @property {() => Promise<unknown>} requestPermission
  * @property {() => Promise<DeviceToken>} getDeviceToken
  * @property {(token: string, platform: string) => Promise<unknown>} register
- * @property {(token: string) => Promise<unknown>} unregister
+ * @property {(token: string | null) => Promise<unknown>} unregister The token is null when this run has not read it.
+ * @property {() => Promise<unknown>} dismissNotifications
  * @property {(listener: (deviceToken: DeviceToken) => void) => () => void} addTokenListener
  * @property {(listener: (tap: PushTap) => void) => () => void} addTapListener Also delivers the tap that started the app.
  */
@@ -56,7 +58,6 @@
  * @typedef {object} DatePickerProps
  * @property {string} title
  * @property {string} day
- * @property {string} [minDay]
  * @property {string} [maxDay]
  * @property {(day: string) => void} onConfirm
  * @property {() => void} onDismiss

@@ -4,7 +4,7 @@ export const createConnectionStore = () =>
   createStore(() => ({
     isDeviceOnline: true,
     isServerReachable: true,
-    // False while the held summaries come from the cache or from before a long pause.
+    // False while the summaries come from the cache or from before a long pause.
     hasCurrentShops: false,
     isReconnecting: false,
   }));

@@ -5,8 +5,6 @@ import * as v from 'valibot';
 import { selectShops } from './shopsStore';
 
 export const CACHE_KEY = 'cache';
-// Increment when the shape of any cached response changes.
-const CACHE_VERSION = 1;
 // Android cannot read an AsyncStorage value above 2 MB, and Vietnamese letters take up to 3 bytes.
 export const MAX_CACHE_LENGTH = 1_200_000;
 const WRITE_INTERVAL_MS = 5000;
@@ -27,7 +25,7 @@ const snapshotSchema = v.pipe(
   v.string(),
   v.parseJson(),
   v.object({
-    version: v.literal(CACHE_VERSION),
+    version: v.string(),
     accountId: v.string(),
     updatedAt: v.number(),
     clockSkewMs: v.number(),
@@ -68,7 +66,7 @@ function selectQueries(queryClient, maxLength) {
 }
 
 /** Keeps one account's shop summaries and screen data on the device. */
-export function createDeviceCache({ storage, shopsStore, queryClient }) {
+export function createDeviceCache({ storage, appVersion, shopsStore, queryClient }) {
   let accountId = null;
   let subscriptions = [];
 
@@ -76,7 +74,7 @@ export function createDeviceCache({ storage, shopsStore, queryClient }) {
     const state = shopsStore.getState();
     if (!state.isLoaded) return;
     const snapshot = {
-      version: CACHE_VERSION,
+      version: appVersion,
       accountId,
       updatedAt: state.updatedAt,
       clockSkewMs: state.clockSkewMs,
@@ -88,9 +86,10 @@ export function createDeviceCache({ storage, shopsStore, queryClient }) {
     await storage.setItem(CACHE_KEY, JSON.stringify(snapshot)).catch(logStorageError);
   }
 
+  const removeSnapshot = () => storage.removeItem(CACHE_KEY).catch(logStorageError);
   const scheduleWrite = throttle(writeSnapshot, WRITE_INTERVAL_MS, { leading: false });
 
-  function flush() {
+  function flushWrites() {
     scheduleWrite.cancel();
     writeSnapshot();
   }
@@ -104,7 +103,7 @@ export function createDeviceCache({ storage, shopsStore, queryClient }) {
   return {
     /**
      * Loads the account's snapshot and starts to persist changes. A snapshot that is damaged or
-     * belongs to another account or cache version is removed.
+     * belongs to another account or app version is removed.
      *
      * @returns {Promise<boolean>} Whether a snapshot was loaded.
      */
@@ -112,17 +111,18 @@ export function createDeviceCache({ storage, shopsStore, queryClient }) {
       accountId = nextAccountId;
       const storedText = await storage.getItem(CACHE_KEY).catch(() => null);
       const { success, output: snapshot } = v.safeParse(snapshotSchema, storedText);
-      const isUsable = success && snapshot.accountId === accountId;
+      const isUsable =
+        success && snapshot.accountId === accountId && snapshot.version === appVersion;
       if (isUsable) {
         shopsStore.getState().restore(snapshot);
         hydrate(queryClient, { queries: snapshot.queries });
       } else {
-        await storage.removeItem(CACHE_KEY).catch(logStorageError);
+        await removeSnapshot();
       }
       subscriptions = [
         shopsStore.subscribe((state, previous) => {
           // A gained or lost shop must not wait for the throttle.
-          if (state.shopIds !== previous.shopIds) flush();
+          if (state.shopIds !== previous.shopIds) flushWrites();
           else if (state.shopsById !== previous.shopsById) scheduleWrite();
         }),
         queryClient.getQueryCache().subscribe(({ type }) => {
@@ -131,11 +131,12 @@ export function createDeviceCache({ storage, shopsStore, queryClient }) {
       ];
       return isUsable;
     },
-    flush,
+    flushWrites,
+    removeSnapshot,
     close,
     clear() {
       close();
-      return storage.removeItem(CACHE_KEY);
+      return removeSnapshot();
     },
   };
 }

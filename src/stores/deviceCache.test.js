@@ -12,7 +12,7 @@ async function writeCache(fillQueries) {
   await cache.open('account-id');
   shopsStore.getState().setShops([createShop()]);
   fillQueries(queryClient);
-  cache.flush();
+  cache.flushWrites();
   cache.close();
   queryClient.clear();
   return storage.values.get(CACHE_KEY);

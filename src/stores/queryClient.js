@@ -6,19 +6,20 @@ const RETENTION_MS = 24 * 60 * 60 * 1000;
 const getPages = (data) => data.pages ?? [data];
 
 /** Shares unchanged rows by id. The default sharing is by index, which a prepended row defeats. */
-export function shareUnchangedRows(held, received) {
+export function shareUnchangedRows(cached, received) {
   // Placeholder data passes through on every render; a new object would start another render.
-  if (held === received) return held;
-  if (!held || !getPages(received)[0]?.items?.[0]?.id) return replaceEqualDeep(held, received);
+  if (cached === received) return cached;
+  if (!cached || !getPages(received)[0]?.items?.[0]?.id) return replaceEqualDeep(cached, received);
 
-  const heldPages = getPages(held);
-  const heldRows = new Map(heldPages.flatMap(({ items }) => items.map((row) => [row.id, row])));
+  const cachedPages = getPages(cached);
+  const cachedRows = new Map(cachedPages.flatMap(({ items }) => items.map((row) => [row.id, row])));
   const pages = getPages(received).map((page, pageIndex) => {
-    const heldItems = heldPages[pageIndex]?.items ?? [];
-    const items = page.items.map((row) => replaceEqualDeep(heldRows.get(row.id), row));
+    const cachedItems = cachedPages[pageIndex]?.items ?? [];
+    const items = page.items.map((row) => replaceEqualDeep(cachedRows.get(row.id), row));
     const isUnchanged =
-      items.length === heldItems.length && items.every((row, index) => row === heldItems[index]);
-    return { ...page, items: isUnchanged ? heldItems : items };
+      items.length === cachedItems.length &&
+      items.every((row, index) => row === cachedItems[index]);
+    return { ...page, items: isUnchanged ? cachedItems : items };
   });
   return received.pages ? { ...received, pages } : pages[0];
 }
@@ -50,6 +51,9 @@ function reconcileShop(queryClient, previous, shop) {
     const predicate = ({ meta }) => Boolean(meta?.requiresReporting);
     queryClient.resetQueries({ queryKey, predicate });
     queryClient.resetQueries({ queryKey: ACCOUNT_SCOPE, predicate });
+  }
+  if (shop.shiftDay !== previous.shiftDay) {
+    queryClient.resetQueries({ queryKey, predicate: ({ meta }) => Boolean(meta?.isDayBound) });
   }
   // The version decreases when the server is restored from a backup.
   if (shop.shiftDay !== previous.shiftDay || shop.version < previous.version) {

@@ -5,16 +5,16 @@ const createPages = (...pages) => ({
 });
 
 test('keeps the identity of a row that a new row pushes to the next page', () => {
-  const held = createPages(['b', 'c'], ['d']);
-  const shared = shareUnchangedRows(held, createPages(['a', 'b'], ['c', 'd']));
+  const cached = createPages(['b', 'c'], ['d']);
+  const shared = shareUnchangedRows(cached, createPages(['a', 'b'], ['c', 'd']));
 
-  expect(shared.pages[1].items[0]).toBe(held.pages[0].items[1]);
+  expect(shared.pages[1].items[0]).toBe(cached.pages[0].items[1]);
 });
 
 test('keeps the identity of an unchanged list with a new version', () => {
-  const held = { version: 1, items: [{ id: 'a' }] };
-  const shared = shareUnchangedRows(held, { version: 2, items: [{ id: 'a' }] });
+  const cached = { version: 1, items: [{ id: 'a' }] };
+  const shared = shareUnchangedRows(cached, { version: 2, items: [{ id: 'a' }] });
 
   expect(shared.version).toBe(2);
-  expect(shared.items).toBe(held.items);
+  expect(shared.items).toBe(cached.items);
 });

@@ -19,11 +19,11 @@ const getServerMinute = (clockSkewMs) =>
   Math.floor((Date.now() + clockSkewMs) / MINUTE_MS) * MINUTE_MS;
 
 /** Keeps the figures with the latest `computedAt`. Only HTTP responses carry `role`. */
-function mergeSummary(held, received) {
-  if (!held) return received;
-  const latest = received.computedAt >= held.computedAt ? received : held;
-  const merged = { ...latest, role: received.role ?? held.role };
-  return isEqual(merged, held) ? held : merged;
+function mergeSummary(cached, received) {
+  if (!cached) return received;
+  const latest = received.computedAt >= cached.computedAt ? received : cached;
+  const merged = { ...latest, role: received.role ?? cached.role };
+  return isEqual(merged, cached) ? cached : merged;
 }
 
 export const createShopsStore = () =>
@@ -31,18 +31,21 @@ export const createShopsStore = () =>
     ...INITIAL_STATE,
     // The server's time, rounded down to the minute.
     serverNow: getServerMinute(0),
+    // The number of lists received from the server.
+    listCount: 0,
 
     /** Applies the account's complete list of shops. */
     setShops(shops) {
-      const held = get();
+      const cached = get();
       const shopIds = shops.map(({ id }) => id);
       const clockSkewMs = shops.length > 0 ? Date.parse(shops[0].computedAt) - Date.now() : 0;
       set({
         isLoaded: true,
+        listCount: cached.listCount + 1,
         loadError: null,
-        shopIds: isEqual(shopIds, held.shopIds) ? held.shopIds : shopIds,
+        shopIds: isEqual(shopIds, cached.shopIds) ? cached.shopIds : shopIds,
         shopsById: keyBy(
-          shops.map((shop) => mergeSummary(held.shopsById[shop.id], shop)),
+          shops.map((shop) => mergeSummary(cached.shopsById[shop.id], shop)),
           'id',
         ),
         updatedAt: Date.now(),

@@ -34,7 +34,7 @@ function createTheme(palette, isDark) {
 function createThemePair(palette, isDark) {
   return {
     live: createTheme(palette, isDark),
-    stale: createTheme(createStalePalette(palette, isDark), isDark),
+    stale: { ...createTheme(createStalePalette(palette, isDark), isDark), isStale: true },
   };
 }
 

@@ -1,11 +1,10 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/vi';
-import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
+import memoize from 'lodash/memoize';
 import upperFirst from 'lodash/upperFirst';
 
 dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
 
 const DAY_PATTERN = 'YYYY-MM-DD';
 
@@ -16,7 +15,6 @@ const DAY_PATTERNS = {
     long: 'dddd, D MMMM',
     weekday: 'dddd',
     weekdayShort: 'ddd',
-    month: 'MMM YYYY',
     monthShort: 'MMM',
   },
   vi: {
@@ -25,14 +23,38 @@ const DAY_PATTERNS = {
     long: 'dddd, DD/MM/YYYY',
     weekday: 'dddd',
     weekdayShort: 'dd',
-    month: 'MM/YYYY',
     monthShort: '[Th]M',
   },
 };
 
+const getWallClockFormat = memoize(
+  (timeZone) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    }),
+);
+
+/**
+ * Returns the time in `timezone` as a UTC dayjs value. The timezone plugin of dayjs reads
+ * `formatToParts`, in which Hermes on iOS reports the 7 of "GMT+7" as the minute.
+ */
+function getWallClock(timestamp, timezone) {
+  const text = getWallClockFormat(timezone).format(dayjs(timestamp).toDate());
+  const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
+  // With `hour12: false`, the hour after midnight can be 24.
+  return dayjs.utc(Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
 // A "day" is a YYYY-MM-DD string. Days are handled in UTC, so the phone's timezone has no effect.
 
-export const getDay = (timestamp, timezone) => dayjs(timestamp).tz(timezone).format(DAY_PATTERN);
+export const getDay = (timestamp, timezone) =>
+  getWallClock(timestamp, timezone).format(DAY_PATTERN);
 
 export const addDays = (day, count) => dayjs.utc(day).add(count, 'day').format(DAY_PATTERN);
 
@@ -55,7 +77,7 @@ export function createTimeFormat(language) {
     // Vietnamese weekdays are lower case, and the long style starts with one.
     return style === 'long' ? upperFirst(text) : text;
   };
-  const formatTime = (timestamp, timezone) => dayjs(timestamp).tz(timezone).format('HH:mm');
+  const formatTime = (timestamp, timezone) => getWallClock(timestamp, timezone).format('HH:mm');
   const formatDateTime = (timestamp, timezone) =>
     `${formatTime(timestamp, timezone)}, ${formatDay(getDay(timestamp, timezone))}`;
 

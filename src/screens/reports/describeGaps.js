@@ -1,9 +1,9 @@
-import { getSyncState } from '../../utils/shopStatus';
+import { hasIncompleteFigures } from '../../utils/shopStatus';
 
-/** Says which of `shops` are not up to date, or returns null when all are. */
-export function describeGaps(t, shops) {
+/** Says which of `shops` are not up to date or are in `incompleteShopIds`, or returns null. */
+export function describeGaps(t, shops, incompleteShopIds = []) {
   const names = shops
-    .filter((shop) => getSyncState(shop) !== 'online' || shop.rejectedChangeCount > 0)
+    .filter((shop) => hasIncompleteFigures(shop) || incompleteShopIds.includes(shop.id))
     .map(({ name }) => name);
   return names.length > 0 ? t('reports.incomplete', { names: names.join(', ') }) : null;
 }

@@ -4,6 +4,7 @@ import {
   createErrorReply,
   createFakeDevice,
   createShop,
+  createShopState,
   press,
   renderApp,
   SHOP_ID,
@@ -124,6 +125,22 @@ describe.each(SHOP_SCREENS)('%s of a shop', (name, route, pattern, text) => {
     expect(screen.getByText('Shop offline. Last updated 19:05')).toBeOnTheScreen();
   });
 
+  test('says how many changes the shop is still sending', async () => {
+    await renderApp({ route, shops: [createShop({ pendingChangeCount: 42 })] });
+
+    expect(await screen.findByText('Catching up. Sending 42 more changes')).toBeOnTheScreen();
+  });
+
+  test('marks old data while its refetch is slow', async () => {
+    const { emit, runtime, server } = await renderApp({ route });
+    await screen.findByText(text);
+    server.setRoutes({ [pattern]: createDeferredReply() });
+    runtime.queryClient.setQueriesData({}, (data) => data, { updatedAt: Date.now() - 60_000 });
+    emit('access:change', {});
+
+    expect(await screen.findByText(/^Updating… Showing figures saved at/)).toBeOnTheScreen();
+  });
+
   test('returns to Chain overview when access is lost', async () => {
     const app = await renderApp({ route });
     await screen.findByText(text);
@@ -134,3 +151,24 @@ describe.each(SHOP_SCREENS)('%s of a shop', (name, route, pattern, text) => {
     expect(app.getRoute().name).toBe('ChainOverview');
   });
 });
+
+test('a shop screen says that the socket is reconnecting', async () => {
+  const { emitter } = await renderApp({ route: getTabRoute('Tables') });
+  await screen.findByText('T10');
+  emitter.refusal = 'websocket error';
+  act(() => emitter.disconnect());
+
+  expect(await screen.findByText('Reconnecting…')).toBeOnTheScreen();
+});
+
+test.each(SHOP_SCREENS.slice(0, 2))(
+  "%s drops yesterday's data at the rollover",
+  async (name, route, pattern, text) => {
+    const { emit, server } = await renderApp({ route });
+    await screen.findByText(text);
+    server.setRoutes({ [pattern]: createDeferredReply() });
+    emit('shop:state', createShopState({ shiftDay: '2027-01-11' }));
+
+    await waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  },
+);

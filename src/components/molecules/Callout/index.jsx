@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError } from '../../../api/errors';
+import { useAnnouncement } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { Icon } from '../../atoms/Icon';
 import { Text } from '../../atoms/Text';
@@ -15,10 +16,12 @@ export function Callout({
   message,
   action,
   isInline,
+  isAnnounced,
   style,
 }) {
   const styles = useStyles();
   const { color, backgroundColor } = useTheme().tones[tone];
+  useAnnouncement(isAnnounced && [title, message].filter(Boolean).join(' '));
   const titleText = title ? (
     <Text variant="label" color={color}>
       {title}
@@ -61,6 +64,12 @@ export function ErrorCallout({ error, ...props }) {
   const { t } = useTranslation();
   if (!error) return null;
   return (
-    <Callout tone="error" icon={ERROR_ICONS[error.code]} {...describeError(t, error)} {...props} />
+    <Callout
+      isAnnounced
+      tone="error"
+      icon={ERROR_ICONS[error.code]}
+      {...describeError(t, error)}
+      {...props}
+    />
   );
 }

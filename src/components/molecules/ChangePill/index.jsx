@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../../hooks';
 import { Pill } from '../../atoms/Pill';
 
-const LOOKS = {
+const APPEARANCES = {
   up: { icon: 'arrow-up', tone: 'success' },
   down: { icon: 'arrow-down', tone: 'error' },
   flat: { icon: 'remove', tone: 'neutral' },
@@ -18,7 +18,7 @@ export function ChangePill({ ratio, isOnHeader }) {
   const percent = formatPercent(Math.abs(ratio));
   const isFlat = Math.abs(ratio) < 0.005;
   const direction = isFlat ? 'flat' : ratio > 0 ? 'up' : 'down';
-  const { icon, tone } = LOOKS[direction];
+  const { icon, tone } = APPEARANCES[direction];
   return (
     <View accessible role="img" aria-label={t(`common.change.${direction}`, { percent })}>
       <Pill icon={icon} tone={isOnHeader ? 'header' : tone} label={percent} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useConnectionStatus, useFormat, useShopsStore, useShopStatus } from '../../../hooks';
 import { isDisconnected } from '../../../stores/connectionStore';
 import { Callout, ErrorCallout } from '../Callout';
-import { SHOP_STATE_LOOKS } from '../ShopStatusPill/looks';
+import { SHOP_STATE_APPEARANCES } from '../ShopStatusPill/appearances';
 
 /** Formats when the resource was fetched, or else when the shop summaries were. */
 function useSavedTime({ shopId, updatedAt }) {
@@ -14,19 +14,10 @@ function useSavedTime({ shopId, updatedAt }) {
   });
 }
 
-function DisconnectedCallout({ resource, status, retryAction, style }) {
+function SavedTimeCallout({ resource, ...calloutProps }) {
   const { t } = useTranslation();
   const time = useSavedTime(resource);
-  return (
-    <Callout
-      isInline
-      icon="cloud-offline-outline"
-      title={t(`connection.${status}`)}
-      message={time && t('connection.savedAt', { time })}
-      action={status === 'unreachable' && retryAction}
-      style={style}
-    />
-  );
+  return <Callout isInline {...calloutProps} message={time && t('connection.savedAt', { time })} />;
 }
 
 /** Says why the data that a resource shows may be out of date, and renders nothing when it is live. */
@@ -39,10 +30,12 @@ export function ConnectionBanner({ resource, style }) {
   const retryAction = { label: t('common.tryAgain'), onPress: resource.refresh };
   if (isDisconnected(status)) {
     return (
-      <DisconnectedCallout
+      <SavedTimeCallout
+        isAnnounced
         resource={resource}
-        status={status}
-        retryAction={retryAction}
+        icon="cloud-offline-outline"
+        title={t(`connection.${status}`)}
+        action={status === 'unreachable' && retryAction}
         style={style}
       />
     );
@@ -53,11 +46,15 @@ export function ConnectionBanner({ resource, style }) {
   const quietProps = { isInline: true, tone: 'neutral', icon: 'sync-outline', style };
   if (status === 'reconnecting')
     return <Callout {...quietProps} message={t('connection.reconnecting')} />;
+  if (resource.isOutdated)
+    return (
+      <SavedTimeCallout {...quietProps} resource={resource} title={t('connection.updating')} />
+    );
   if (!shopStatus || ['online', 'unknown'].includes(shopStatus.state)) return null;
   return (
     <Callout
       {...quietProps}
-      {...SHOP_STATE_LOOKS[shopStatus.state]}
+      {...SHOP_STATE_APPEARANCES[shopStatus.state]}
       title={t(`connection.shop.${shopStatus.state}`)}
       message={shopStatus.description}
     />

@@ -4,7 +4,7 @@ import { Card } from '../../atoms/Card';
 import { Callout } from '../Callout';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
-import { SHOP_STATE_LOOKS } from '../ShopStatusPill/looks';
+import { SHOP_STATE_APPEARANCES } from '../ShopStatusPill/appearances';
 
 function describeDuration(t, seconds) {
   const minutes = Math.round(Math.abs(seconds) / 60);
@@ -55,7 +55,7 @@ export function ConnectionSheet({ shopId, onDismiss }) {
   return (
     <Sheet isVisible title={t('connection.sheet.title')} subtitle={shop.name} onDismiss={onDismiss}>
       <Callout
-        {...SHOP_STATE_LOOKS[state]}
+        {...SHOP_STATE_APPEARANCES[state]}
         {...(state === 'online' && { icon: 'checkmark-circle' })}
         title={t(`connection.sheet.${state}.title`)}
         message={t(`connection.sheet.${state}.message`)}

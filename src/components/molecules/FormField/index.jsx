@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../atoms/IconButton';
 import { Text } from '../../atoms/Text';
+import { FieldError } from '../FieldError';
 import { TextField } from '../TextField';
 import useStyles from './styles';
 
@@ -57,11 +58,7 @@ export function FormField({ form, name, type, label, hint, nextName, ...inputPro
           )
         }
       />
-      {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
-          {t(error.message)}
-        </Text>
-      )}
+      {error && <FieldError error={error} />}
       {hint && !error ? (
         <Text variant="caption" color="textSecondary">
           {hint}

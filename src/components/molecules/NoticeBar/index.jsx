@@ -1,5 +1,6 @@
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../../hooks';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import useStyles from './styles';
 
@@ -8,6 +9,7 @@ const DURATION_MS = 5000;
 export function NoticeBar() {
   const styles = useStyles();
   const { message, isVisible, hideNotice } = useStore(useRuntime().stores.notice);
+  useAnnouncement(isVisible && message);
   return (
     <Snackbar
       key={message}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Avatar, Card, Icon, ListRow, SearchField, Text } from '../../../components';
+import { Avatar, Card, FieldError, Icon, ListRow, SearchField, Text } from '../../../components';
 import { normalizeSearchText } from '../../../utils/text';
 import useStyles from './styles';
 
@@ -86,11 +86,7 @@ export function ShopChecklist({ form, shops }) {
           )}
         </ScrollView>
       </Card>
-      {error && (
-        <Text role="alert" variant="caption" color="error">
-          {t(error.message)}
-        </Text>
-      )}
+      {error && <FieldError error={error} />}
     </View>
   );
 }

@@ -20,13 +20,11 @@ import {
 } from '../../../components';
 import { useResource, useShop, useShowNotice } from '../../../hooks';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { ACTIVITY_APPEARANCES } from '../../shop/appearances';
 import { PushPermissionCallout } from '../PushPermissionCallout';
 
-const TYPE_LOOKS = {
-  item_cancel: { icon: 'close-circle-outline', tone: 'error' },
-  invoice_edit: { icon: 'create-outline', tone: 'warning' },
-  invoice_delete: { icon: 'trash-outline', tone: 'error' },
-  shift_close: { icon: 'lock-closed-outline', tone: 'primary' },
+const TYPE_APPEARANCES = {
+  ...ACTIVITY_APPEARANCES,
   low_stock: { icon: 'cube-outline', tone: 'warning' },
   shop_offline: { icon: 'cloud-offline-outline', tone: 'neutral' },
 };
@@ -38,7 +36,7 @@ function useSavePreference() {
   const showNotice = useShowNotice();
   const queryKey = preferencesResource.key;
   const showPreference = (preference) =>
-    queryClient.setQueryData(queryKey, (held) => held && applyPreference(held, preference));
+    queryClient.setQueryData(queryKey, (cached) => cached && applyPreference(cached, preference));
 
   return useMutation({
     // Changes in one scope are sent in order, so the last tap wins.
@@ -80,7 +78,7 @@ export function ShopNotifications({ route }) {
                   {NOTIFICATION_TYPES.map((type, index) => (
                     <SwitchRow
                       key={type}
-                      {...TYPE_LOOKS[type]}
+                      {...TYPE_APPEARANCES[type]}
                       hasDivider={index > 0}
                       title={t(`notifications.types.${type}.title`)}
                       subtitle={t(`notifications.types.${type}.hint`)}

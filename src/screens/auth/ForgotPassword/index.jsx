@@ -30,6 +30,7 @@ export function ForgotPassword({ navigation, route }) {
       <FormField form={form} name="email" type="email" label={t('auth.email')} />
       {isSent && (
         <Callout
+          isAnnounced
           tone="success"
           icon="mail-unread-outline"
           title={t('auth.forgot.sent')}

@@ -8,6 +8,7 @@ import {
   DataState,
   EmptyState,
   Gradient,
+  ListScrollView,
   Screen,
   ScrollContent,
   StaleTheme,
@@ -68,7 +69,7 @@ function ShopList({ list, resource, navigation }) {
         keyExtractor={identity}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        automaticallyAdjustKeyboardInsets
+        renderScrollComponent={ListScrollView}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ ...styles.listContent, paddingBottom: bottom }}

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { useRefresh, useShopsStore } from '../../../hooks';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { selectShops } from '../../../stores/shopsStore';
-import { getSyncState } from '../../../utils/shopStatus';
+import { hasIncompleteFigures, hasSyncWarning } from '../../../utils/shopStatus';
 import { normalizeSearchText } from '../../../utils/text';
 
 // A shorter list is read at a glance, so it has no search or order controls.
 const MIN_SHOP_COUNT_FOR_CONTROLS = 8;
 
-const hasSyncProblem = (shop) =>
-  getSyncState(shop) !== 'online' || shop.hasClockWarning || shop.rejectedChangeCount > 0;
+const hasSyncProblem = (shop) => hasIncompleteFigures(shop) || hasSyncWarning(shop);
 
 const SHOPS_BY_VIEW = {
   name: (shops) => shops,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ChangePill, Gradient, HeaderFigure, Icon, StatStrip, Text } from '../../../components';
 import { useConnectionStatus, useFormat, useServerNow, useShops } from '../../../hooks';
 import { getChainTotals } from '../../../utils/chainTotals';
+import { getRevenueLabel } from '../../../utils/shopStatus';
 import { HourlyChart } from '../HourlyChart';
 import useStyles from './styles';
 
@@ -66,11 +67,7 @@ export function ChainSummary() {
       <Gradient isHorizontal style={styles.hero}>
         <HeaderFigure
           testID="chain-revenue"
-          label={
-            totals.isPastDay
-              ? t('common.revenueOnDay', { day: formatDay(totals.shiftDay) })
-              : t('common.revenueToday')
-          }
+          label={getRevenueLabel(t, formatDay, totals)}
           value={formatMoney(totals.revenue)}
         />
         <Comparison totals={totals} />

@@ -61,7 +61,7 @@ export function CodeField({ form, label }) {
           style={styles.input}
         />
       </View>
-      {error && <Callout tone="error" message={t(error.message)} />}
+      {error && <Callout isAnnounced tone="error" message={t(error.message)} />}
     </>
   );
 }

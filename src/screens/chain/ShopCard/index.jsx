@@ -18,9 +18,9 @@ import useStyles from './styles';
 // Below this width the status pill leaves too little room for the name beside it.
 const MIN_WIDTH_FOR_ONE_LINE = 360;
 
-const createActivityAlert = (countField, type, look) => ({
+const createActivityAlert = (countField, type, appearance) => ({
   countField,
-  look,
+  appearance,
   screen: 'Activities',
   params: { type },
 });
@@ -31,7 +31,7 @@ const ALERTS = [
   createActivityAlert('invoiceDeleteCount', 'invoice_delete', { icon: 'trash', tone: 'error' }),
   {
     countField: 'lowStockCount',
-    look: { icon: 'cube', tone: 'warning' },
+    appearance: { icon: 'cube', tone: 'warning' },
     screen: 'Inventory',
     params: { isLowOnly: true },
   },
@@ -99,11 +99,8 @@ function Occupancy({ shop: { occupiedTableCount, awaitingPaymentTableCount, tabl
 function Figures({ shop, isPastDay }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatDay, formatMoney, formatNumber } = useFormat();
-  const invoices = t('chain.invoiceCount', {
-    count: shop.invoiceCount,
-    formattedCount: formatNumber(shop.invoiceCount),
-  });
+  const { formatDay, formatMoney } = useFormat();
+  const invoices = t('shop.invoiceCount', { count: shop.invoiceCount });
   return (
     <View style={styles.figures}>
       <View accessible>
@@ -143,10 +140,10 @@ export const ShopCard = memo(function ShopCard({ shopId, onOpen }) {
           {shop.lastSyncAt !== null && <Figures shop={shop} isPastDay={status.isPastDay} />}
           {alerts.length > 0 && (
             <View style={styles.alerts}>
-              {alerts.map(({ countField, look, screen, params }) => (
+              {alerts.map(({ countField, appearance, screen, params }) => (
                 <Pill
                   key={countField}
-                  {...look}
+                  {...appearance}
                   {...(status.isStale && { tone: 'neutral' })}
                   label={t(`chain.alerts.${countField}`, { count: shop[countField] })}
                   onPress={() => onOpen(shopId, screen, params)}

@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
-import { createShop, createShopId, press, renderApp } from '../../../../dev/testing';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createDeferredReply,
+  createShop,
+  createShopId,
+  press,
+  renderApp,
+} from '../../../../dev/testing';
 import {
   CHAIN_REPORT_ROUTE,
   createChainReport,
+  createStateAtVersion,
   REPORT_ROUTE,
   waitForQuery,
 } from '../../../../dev/testing/shopScreens';
@@ -77,4 +84,24 @@ test('shares the ranking, with the shops that are left out', async () => {
   const [{ content }] = app.device.shareFile.mock.lastCall;
   expect(content).toContain('Mộc Coffee,7000000,50,25,10000000,-30');
   expect(content).toContain('Left out because online reporting is off: Bếp Nhà.');
+});
+
+test('refetches when a shop catches up, and warns until that response arrives', async () => {
+  const shops = createShops({ agentStatus: 'offline' });
+  const { emit, server } = await renderChainReport({ shops });
+  await screen.findByText(/Not up to date/);
+  const reply = createDeferredReply();
+  const requestCount = server.getRequests(CHAIN_REPORT_ROUTE).length;
+  server.setRoutes({ [CHAIN_REPORT_ROUTE]: reply });
+  const { id, name } = shops.find(({ agentStatus }) => agentStatus === 'offline');
+  emit('shop:state', createStateAtVersion(9, { id, name }));
+  await waitFor(() =>
+    expect(server.getRequests(CHAIN_REPORT_ROUTE)).toHaveLength(requestCount + 1),
+  );
+  expect(screen.getByText(/Not up to date/)).toBeOnTheScreen();
+
+  reply.resolve(
+    server.exchanges.findLast(({ request }) => request.path === '/v1/reports/chain').reply.body,
+  );
+  await waitFor(() => expect(screen.queryByText(/Not up to date/)).toBeNull());
 });

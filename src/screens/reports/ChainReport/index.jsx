@@ -15,12 +15,20 @@ import { ReportSkeleton, ReportSummary } from '../ReportSummary';
 import { ShopRanking } from './ShopRanking';
 import useStyles from './styles';
 
-function UnlockedReport({ today, gapWarning, navigation }) {
+const selectReportingShops = (state) =>
+  selectShops(state).filter(({ reportingEnabled }) => reportingEnabled);
+
+function UnlockedReport({ today, navigation }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const dayRange = useDayRange(today);
   const resource = useResource(getChainReportResource(dayRange.range));
   const report = resource.data;
+  // A shop that has caught up is still missing from the report until it is refetched.
+  const incompleteShopIds = resource.isBehind ? report.incompleteShopIds : [];
+  const gapWarning = useShopsStore((state) =>
+    describeGaps(t, selectReportingShops(state), incompleteShopIds),
+  );
   const excludedNames = report?.excludedShops.map(({ name }) => name).join(', ');
   const exclusionWarning = excludedNames && t('reports.chain.excluded', { names: excludedNames });
   const warnings = [exclusionWarning, gapWarning];
@@ -71,12 +79,11 @@ export function ChainReport({ navigation }) {
   const { t } = useTranslation();
   const isStale = isDisconnected(useConnectionStatus());
   const { shopCount, ...chain } = useShopsStore((state) => {
-    const shops = selectShops(state).filter(({ reportingEnabled }) => reportingEnabled);
+    const shops = selectReportingShops(state);
     return {
       shopCount: shops.length,
       // Shops can be on different shift days; the latest one leaves no sale out.
       today: max(shops.map(({ shiftDay }) => shiftDay)),
-      gapWarning: describeGaps(t, shops),
     };
   });
   return (

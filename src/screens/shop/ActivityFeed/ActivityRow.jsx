@@ -6,7 +6,7 @@ import { ListRow } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { joinDetails } from '../../../utils/text';
 import { getDay } from '../../../utils/time';
-import { ACTIVITY_LOOKS } from '../looks';
+import { ACTIVITY_APPEARANCES } from '../appearances';
 import { useTimezone } from '../useTimezone';
 import { getActivityRoute } from './getActivityRoute';
 
@@ -27,7 +27,7 @@ export const ActivityRow = memo(function ActivityRow({ shopId, activity }) {
   const time = formatTime(occurredAt, timezone);
   return (
     <ListRow
-      {...ACTIVITY_LOOKS[type]}
+      {...ACTIVITY_APPEARANCES[type]}
       title={t(`activities.types.${type}`)}
       subtitle={joinDetails(targetLabel, itemName, staffName)}
       value={amount !== null && formatAmount(amount)}

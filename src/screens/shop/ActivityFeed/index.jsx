@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Callout, ChipGroup } from '../../../components';
 import { useFormat, useShop, useShopStatus, useShowNotice } from '../../../hooks';
 import { addDays } from '../../../utils/time';
-import { ACTIVITY_LOOKS } from '../looks';
+import { ACTIVITY_APPEARANCES } from '../appearances';
 import { ResourceList } from '../ResourceBody';
 import { ActivityRow } from './ActivityRow';
 import { useActivityFeed } from './useActivityFeed';
 import useStyles from './styles';
 
-const TYPE_FILTERS = ['all', ...Object.keys(ACTIVITY_LOOKS)];
+const TYPE_FILTERS = ['all', ...Object.keys(ACTIVITY_APPEARANCES)];
 
 function useDaySections(shopId, activities) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useFormat } from '../../../hooks';
 import { getStockLevel } from './stock';
 import useStyles from './styles';
 
-const LEVEL_LOOKS = {
+const LEVEL_APPEARANCES = {
   out: { tone: 'error', barColor: 'error' },
   low: { tone: 'warning', barColor: 'chartOrange' },
   enough: { barColor: 'chartGreen' },
@@ -18,7 +18,7 @@ export const StockRow = memo(function StockRow({ item }) {
   const { formatNumber } = useFormat();
   const { id, name, unit, onHand, minLevel } = item;
   const level = getStockLevel(item);
-  const { tone, barColor } = LEVEL_LOOKS[level];
+  const { tone, barColor } = LEVEL_APPEARANCES[level];
   const formatQuantity = (quantity) => `${formatNumber(quantity)} ${unit}`.trim();
   return (
     <View accessible style={styles.row}>

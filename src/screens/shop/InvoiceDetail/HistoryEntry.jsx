@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card, Divider, Icon, ListRow, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { joinDetails } from '../../../utils/text';
-import { ACTIVITY_LOOKS } from '../looks';
+import { ACTIVITY_APPEARANCES } from '../appearances';
 import { listChanges } from './listChanges';
 import useStyles from './styles';
 
@@ -67,7 +67,7 @@ export function HistoryEntry({ entry, timezone }) {
   return (
     <Card isList>
       <ListRow
-        {...ACTIVITY_LOOKS[type]}
+        {...ACTIVITY_APPEARANCES[type]}
         title={t(`activities.types.${type}`)}
         subtitle={joinDetails(staffName, formatDateTime(occurredAt, timezone))}
         value={isEdit ? editAmount : formatMoney(after.total)}

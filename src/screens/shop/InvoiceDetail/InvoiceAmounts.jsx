@@ -3,7 +3,7 @@ import { Callout, Card, ListRow, SectionHeader } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { TotalsCard } from '../AmountRow';
 import { LineRow } from '../LineRow';
-import { PAYMENT_METHOD_LOOKS } from '../looks';
+import { PAYMENT_METHOD_APPEARANCES } from '../appearances';
 
 export function InvoiceLines({ invoice: { lines, timeCharge, adjustmentAmount, total } }) {
   const { t } = useTranslation();
@@ -43,8 +43,8 @@ export function InvoicePayments({ invoice: { payments, total } }) {
         {payments.map(({ method, amount }, index) => (
           <ListRow
             key={index}
-            icon={PAYMENT_METHOD_LOOKS[method].icon}
-            tone={PAYMENT_METHOD_LOOKS[method].tone}
+            icon={PAYMENT_METHOD_APPEARANCES[method].icon}
+            tone={PAYMENT_METHOD_APPEARANCES[method].tone}
             title={t(`shop.methods.${method}`)}
             subtitle={amount < 0 && t(total < 0 ? 'invoice.refunded' : 'invoice.changeGiven')}
             value={formatMoney(amount)}

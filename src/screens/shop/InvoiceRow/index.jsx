@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Pill } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { joinDetails } from '../../../utils/text';
-import { PAYMENT_METHOD_LOOKS } from '../looks';
+import { PAYMENT_METHOD_APPEARANCES } from '../appearances';
 import { useTimezone } from '../useTimezone';
 
 const STATUS_TONES = { edited: 'warning', deleted: 'error' };
@@ -18,7 +18,7 @@ export const InvoiceRow = memo(function InvoiceRow({ shopId, invoice, hasDivider
   const navigation = useNavigation();
   const timezone = useTimezone(shopId);
   const { id, number, methods, status } = invoice;
-  const { icon, tone } = PAYMENT_METHOD_LOOKS[methods[0] ?? 'other'];
+  const { icon, tone } = PAYMENT_METHOD_APPEARANCES[methods[0] ?? 'other'];
   const methodNames = methods.map((method) => t(`shop.methods.${method}`)).join(', ');
   return (
     <ListRow

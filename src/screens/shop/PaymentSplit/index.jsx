@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SegmentBar } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { AmountRow } from '../AmountRow';
-import { PAYMENT_METHOD_LOOKS } from '../looks';
+import { PAYMENT_METHOD_APPEARANCES } from '../appearances';
 import useStyles from './styles';
 
 /** Splits `revenue` by payment method, largest first. A last row holds what no payment covers. */
@@ -16,7 +16,7 @@ export function PaymentSplit({ revenue, byMethod }) {
   const methods = Object.entries(byMethod).map(([method, value]) => ({
     method,
     value,
-    color: PAYMENT_METHOD_LOOKS[method].chartColor,
+    color: PAYMENT_METHOD_APPEARANCES[method].chartColor,
   }));
   const segments = orderBy(methods, 'value', 'desc').filter(({ value }) => value !== 0);
   const unmatchedAmount = revenue - sumBy(segments, 'value');

@@ -6,6 +6,7 @@ import {
   ConnectionBanner,
   DataState,
   Divider,
+  ListScrollView,
   SectionHeader,
 } from '../../../components';
 import { BodyFrame } from './BodyFrame';
@@ -127,7 +128,7 @@ export function ResourceList({
           onLoad={handleLoad}
           onEndReached={resource.loadMore}
           onEndReachedThreshold={1}
-          automaticallyAdjustKeyboardInsets
+          renderScrollComponent={ListScrollView}
           onScrollBeginDrag={Keyboard.dismiss}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={

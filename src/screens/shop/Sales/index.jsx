@@ -28,6 +28,7 @@ function useSales(shopId) {
     isMismatchOnly,
     resource: {
       ...(totals.data ? invoices : totals),
+      isOutdated: totals.isOutdated || invoices.isOutdated,
       error: totals.error ?? invoices.error,
       refresh: () => Promise.all([totals.refresh(), invoices.refresh()]),
     },

@@ -30,7 +30,7 @@ export function CashCheck({ shift: { expectedCash, countedCash, cashDifference }
   );
 }
 
-function SyncVerdict({ shift: { unsyncedRevenue, unsyncedInvoiceCount } }) {
+function SyncResult({ shift: { unsyncedRevenue, unsyncedInvoiceCount } }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   if (unsyncedRevenue === 0 && unsyncedInvoiceCount === 0) {
@@ -52,7 +52,7 @@ export function SyncCheck({ shift }) {
   return (
     <>
       <SectionHeader title={t('common.invoices')} />
-      <SyncVerdict shift={shift} />
+      <SyncResult shift={shift} />
       <Card isList>
         <ListRow
           icon="desktop-outline"

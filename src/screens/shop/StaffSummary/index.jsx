@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getStaffSummaryResource } from '../../../api/activities';
 import { Avatar, Card, Divider, ListRow, SectionHeader, Touchable } from '../../../components';
-import { useFormat, useResource, useShop } from '../../../hooks';
+import { useFormat, useResource, useShop, useShopStatus } from '../../../hooks';
 import { RangePicker, useDayRange } from '../../reports/RangePicker';
 import { AmountRow } from '../AmountRow';
 import { Footnote } from '../Footnote';
@@ -54,6 +54,8 @@ export function StaffSummary({ route, navigation }) {
     shiftDay: shop.shiftDay,
     reportingEnabled: shop.reportingEnabled,
   }));
+  // The presets count from today, which a summary from an ended shift day cannot tell.
+  const { isPastDay } = useShopStatus(shopId);
   const dayRange = useDayRange(shiftDay, { preset: 'today' });
   const hasRange = reportingEnabled && dayRange.selection.preset !== 'today';
   const resource = useResource(
@@ -62,7 +64,7 @@ export function StaffSummary({ route, navigation }) {
 
   return (
     <>
-      {reportingEnabled && <RangePicker presets={PRESETS} dayRange={dayRange} />}
+      {reportingEnabled && !isPastDay && <RangePicker presets={PRESETS} dayRange={dayRange} />}
       <ResourceScroll
         resource={resource}
         empty={

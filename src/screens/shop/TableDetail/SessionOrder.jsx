@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, SectionHeader } from '../../../components';
 import { useFormat, useShopStatus } from '../../../hooks';
+import { useTheme } from '../../../theme';
 import { TotalsCard } from '../AmountRow';
 import { Footnote } from '../Footnote';
 import { LineRow } from '../LineRow';
@@ -9,7 +10,8 @@ import { LineRow } from '../LineRow';
 export function SessionOrder({ shopId, session }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const isLive = useShopStatus(shopId).state === 'online' && session.isOpen;
+  const { isStale } = useTheme();
+  const isLive = useShopStatus(shopId).state === 'online' && session.isOpen && !isStale;
   const { lines, hourlyRate, chargedMinutes, timeCharge } = session;
   const hasTimeCharge = hourlyRate > 0;
   return (

@@ -4,7 +4,7 @@ import { useFormat, useServerNow } from '../../../hooks';
 import { InvoiceRow } from '../InvoiceRow';
 import { useTimezone } from '../useTimezone';
 
-const OUTCOME_LOOKS = {
+const OUTCOME_APPEARANCES = {
   paid: { tone: 'success', icon: 'checkmark-circle-outline' },
   closed: { tone: 'neutral', icon: 'information-circle-outline' },
 };
@@ -25,9 +25,9 @@ export function SessionOutcome({ shopId, session }) {
   const status = getSessionStatus(session);
   return (
     <>
-      {status in OUTCOME_LOOKS && (
+      {status in OUTCOME_APPEARANCES && (
         <Callout
-          {...OUTCOME_LOOKS[status]}
+          {...OUTCOME_APPEARANCES[status]}
           title={t(`tables.outcomes.${status}`)}
           message={
             closedAt &&

@@ -1,5 +1,5 @@
 /** The icon, tone and chart colour of each payment method. */
-export const PAYMENT_METHOD_LOOKS = {
+export const PAYMENT_METHOD_APPEARANCES = {
   cash: { icon: 'cash-outline', tone: 'success', chartColor: 'chartGreen' },
   card: { icon: 'card-outline', tone: 'primary', chartColor: 'chartBlue' },
   transfer: { icon: 'swap-horizontal', tone: 'primary', chartColor: 'chartPrimary' },
@@ -8,7 +8,7 @@ export const PAYMENT_METHOD_LOOKS = {
 };
 
 /** The icon and tone of each activity type. */
-export const ACTIVITY_LOOKS = {
+export const ACTIVITY_APPEARANCES = {
   item_cancel: { icon: 'close-circle-outline', tone: 'error' },
   invoice_edit: { icon: 'create-outline', tone: 'warning' },
   invoice_delete: { icon: 'trash-outline', tone: 'error' },

@@ -1,5 +1,5 @@
 /** The tone and icon of each state from `getSyncState`. */
-export const SHOP_STATE_LOOKS = {
+export const SHOP_STATE_APPEARANCES = {
   online: { tone: 'success', icon: 'ellipse' },
   syncing: { tone: 'primary', icon: 'sync-outline' },
   offline: { tone: 'neutral', icon: 'cloud-offline' },
