@@ -146,7 +146,9 @@ await runScript(async (addCleanup) => {
     await expo;
   });
 
-  console.log(`Syncing the demo shops into ${databaseName}. The first start takes about a minute.`);
+  console.log(
+    `Syncing the demo shops into ${databaseName}. The first start takes a minute or two.`,
+  );
   const shops = await Promise.all(
     [...CHAIN_PROFILES, UNLINKED_PROFILE].map(async (profile) => {
       const shop = await createShop(backend, stateDirectory, profile);
