@@ -1,6 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
 import { createStore } from 'zustand';
+import { getNaturalSortKey } from '../utils/text';
 
 const MINUTE_MS = 60_000;
 
@@ -37,7 +39,7 @@ export const createShopsStore = () =>
     /** Applies the account's complete list of shops. */
     setShops(shops) {
       const cached = get();
-      const shopIds = shops.map(({ id }) => id);
+      const shopIds = sortBy(shops, ({ name }) => getNaturalSortKey(name)).map(({ id }) => id);
       const clockSkewMs = shops.length > 0 ? Date.parse(shops[0].computedAt) - Date.now() : 0;
       set({
         isLoaded: true,

@@ -6,7 +6,6 @@ import { getChangeRatio } from './numbers';
 import { getSyncState, hasShiftDayEnded } from './shopStatus';
 
 const MIN_HOUR_COUNT = 12;
-const OPENING_HOUR = 8;
 
 /**
  * Returns the shops whose sales belong to the day shown. Cached summaries can be from different
@@ -22,22 +21,27 @@ function selectShopsOfDay(shops, connectionStatus, serverNow) {
   return { dayShops, shiftDay, isPastDay };
 }
 
-/** Returns a bar for each hour from the first sale to the last, today or a week earlier. */
-function getHourlyRevenue(shops, comparedShops) {
-  const series = [
-    ...shops.map((shop) => shop.revenueByHour),
-    ...comparedShops.map((shop) => shop.lastWeek.revenueByHour),
-  ];
+/**
+ * Returns a bar for each hour from the first sale to the last, and at least MIN_HOUR_COUNT within
+ * the shift day. Last week is included only if `hasLastWeek`.
+ */
+function getHourlyRevenue(shops, hasLastWeek) {
+  const todaySeries = shops.map((shop) => shop.revenueByHour);
+  const lastWeekSeries = hasLastWeek ? shops.map((shop) => shop.lastWeek.revenueByHour) : [];
   const currentHour = max(shops.map((shop) => shop.currentHour));
-  const saleHours = [...new Set(series.flatMap(Object.keys))].map(Number);
-  const firstHour = Math.min(currentHour, ...(saleHours.length > 0 ? saleHours : [OPENING_HOUR]));
-  const lastHour = Math.max(currentHour, firstHour + MIN_HOUR_COUNT - 1, ...saleHours);
+  const dayEndHour = max(shops.map((shop) => parseInt(shop.shiftDayStartTime, 10))) + 23;
+  const saleHours = [...new Set([...todaySeries, ...lastWeekSeries].flatMap(Object.keys))].map(
+    Number,
+  );
+  const firstSaleHour = Math.min(currentHour, ...saleHours);
+  const paddedHour = Math.min(firstSaleHour + MIN_HOUR_COUNT - 1, dayEndHour);
+  const lastHour = Math.max(currentHour, paddedHour, ...saleHours);
+  const firstHour = Math.min(firstSaleHour, lastHour - MIN_HOUR_COUNT + 1);
+  const sumHour = (series, hour) => sumBy(series, (revenueByHour) => revenueByHour[hour] ?? 0);
   return range(firstHour, lastHour + 1).map((hour) => ({
     hour,
-    isFuture: hour > currentHour,
-    revenue: sumBy(shops, (shop) => shop.revenueByHour[hour] ?? 0),
-    comparedRevenue: sumBy(comparedShops, (shop) => shop.revenueByHour[hour] ?? 0),
-    lastWeekRevenue: sumBy(comparedShops, (shop) => shop.lastWeek.revenueByHour[hour] ?? 0),
+    revenue: sumHour(todaySeries, hour),
+    lastWeekRevenue: sumHour(lastWeekSeries, hour),
   }));
 }
 
@@ -73,7 +77,8 @@ export function getChainTotals(shops, connectionStatus, serverNow) {
       sumBy(comparedShops, 'revenue'),
       sumBy(comparedShops, 'lastWeek.revenueAtSameTime'),
     ),
-    hours: getHourlyRevenue(dayShops, comparedShops),
+    // Last week's bars for only some shops would not be comparable with today's.
+    hours: getHourlyRevenue(dayShops, comparedShops.length === dayShops.length),
     // The reasons for which the totals may be incomplete, each with its number of shops.
     gaps: Object.entries(gapCounts)
       .filter(([, count]) => count > 0)

@@ -61,7 +61,18 @@ test('adds hourly revenue across shops, past midnight too', () => {
 test("extends the hours to the end of last week's trade", () => {
   expect(getTotals([{ lastWeek: LAST_WEEK }]).hours.at(-1)).toMatchObject({
     hour: 22,
-    isFuture: true,
     lastWeekRevenue: 50,
   });
+});
+
+test("leaves out last week's bars unless every shop is compared", () => {
+  const { hours } = getTotals([{ lastWeek: LAST_WEEK }, { lastWeek: null }]);
+
+  expect(hours.filter(({ lastWeekRevenue }) => lastWeekRevenue > 0)).toEqual([]);
+});
+
+test('ends the hours with the shift day when the only sale is late', () => {
+  const { hours } = getTotals([{ currentHour: 25, revenueByHour: { 25: 40 } }]);
+
+  expect([hours[0].hour, hours.at(-1).hour]).toEqual([16, 27]);
 });

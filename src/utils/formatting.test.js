@@ -35,6 +35,7 @@ test.each(['NFC', 'NFD'])('folds %s Vietnamese for search', (form) => {
 
 test.each([
   ['Nguyễn Thị Lan Anh', 'LA'],
+  ['Bếp Nhà Quận 10', 'Q10'],
   ['Mộc Coffee · Thảo Điền', 'TĐ'],
   ['ánh'.normalize('NFD'), 'Á'],
 ])('takes the initials of %s', (name, expected) => {

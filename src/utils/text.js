@@ -14,7 +14,7 @@ export function getInitials(name) {
   const words = name.normalize('NFC').match(/[\p{L}\p{N}]+/gu) ?? [];
   return words
     .slice(-2)
-    .map(([firstCharacter]) => firstCharacter.toUpperCase())
+    .map((word) => word.match(/^\d{1,3}|./u)[0].toUpperCase())
     .join('');
 }
 

@@ -66,6 +66,12 @@ describe('figures', () => {
     expect(screen.getByText('vs last Sunday at this time · 1 of 2 shops')).toBeOnTheScreen();
   });
 
+  test('orders shops naturally', async () => {
+    await renderOverview([createShop({ name: 'Quận 10' }), { ...KARAOKE, name: 'Quận 2' }]);
+
+    expect(screen.getAllByTestId(/^shop-card-/)[0]).toHaveTextContent(/Quận 2/);
+  });
+
   test('describes the hourly chart to a screen reader', async () => {
     await renderOverview();
 

@@ -71,7 +71,7 @@ export function ChainSummary() {
           value={formatMoney(totals.revenue)}
         />
         <Comparison totals={totals} />
-        <HourlyChart hours={totals.hours} hasComparison={totals.comparedShopCount > 0} />
+        <HourlyChart hours={totals.hours} />
       </Gradient>
       <StatStrip
         style={styles.stats}

@@ -10,13 +10,10 @@ const CHART_HEIGHT = 52;
 const MIN_BAR_HEIGHT = 3;
 const MAX_LABEL_COUNT = 5;
 // A last span with less than this share of the width is narrower than its label.
-const MIN_LABEL_SHARE = 0.125;
+const MIN_LABEL_SHARE = 0.14;
 
-/**
- * Today's revenue by hour, in front of last week's. Where only some shops are compared, their
- * share of today's bar is the solid part.
- */
-export function HourlyChart({ hours, hasComparison }) {
+/** Today's revenue by hour, in front of last week's. */
+export function HourlyChart({ hours }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatHour, formatMoney } = useFormat();
@@ -25,6 +22,7 @@ export function HourlyChart({ hours, hasComparison }) {
   const getHeight = (amount) => ({
     height: Math.max(MIN_BAR_HEIGHT, (amount / maxRevenue) * CHART_HEIGHT),
   });
+  const hasLastWeek = hours.some(({ lastWeekRevenue }) => lastWeekRevenue > 0);
   const labelInterval = Math.ceil(hours.length / MAX_LABEL_COUNT);
   const summary =
     peak.revenue > 0
@@ -34,41 +32,31 @@ export function HourlyChart({ hours, hasComparison }) {
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
       <View style={[styles.columns, { height: CHART_HEIGHT }]}>
-        {hours.map(({ hour, isFuture, revenue, comparedRevenue, lastWeekRevenue }) => (
+        {hours.map(({ hour, revenue, lastWeekRevenue }) => (
           <View key={hour} style={styles.column}>
             <View style={[styles.lastWeekBar, getHeight(lastWeekRevenue)]} />
-            {!isFuture && revenue > 0 && (
-              <View style={[styles.todayBar, !hasComparison && styles.wideBar, getHeight(revenue)]}>
-                <View style={styles.uncomparedPart} />
-                <View
-                  style={[
-                    styles.comparedPart,
-                    getHeight(hasComparison ? comparedRevenue : revenue),
-                  ]}
-                />
-              </View>
+            {revenue > 0 && (
+              <View
+                style={[styles.todayBar, hasLastWeek && styles.narrowBar, getHeight(revenue)]}
+              />
             )}
           </View>
         ))}
       </View>
       <View style={styles.labels}>
         {chunk(hours, labelInterval).map((span) => (
-          <View
-            key={span[0].hour}
-            style={[
-              { flex: span.length },
-              span.length / hours.length < MIN_LABEL_SHARE && styles.narrowSpan,
-            ]}
-          >
-            <Text
-              isTabular
-              variant="small"
-              color="onHeaderSecondary"
-              maxFontSizeMultiplier={1.1}
-              style={styles.label}
-            >
-              {formatHour(span[0].hour)}
-            </Text>
+          <View key={span[0].hour} style={{ flex: span.length }}>
+            {span.length / hours.length >= MIN_LABEL_SHARE && (
+              <Text
+                isTabular
+                variant="small"
+                color="onHeaderSecondary"
+                maxFontSizeMultiplier={1.1}
+                numberOfLines={1}
+              >
+                {formatHour(span[0].hour)}
+              </Text>
+            )}
           </View>
         ))}
       </View>

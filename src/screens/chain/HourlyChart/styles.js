@@ -2,7 +2,7 @@ import { createStyles } from '../../../theme';
 
 export default createStyles(({ colors, spacing }) => ({
   chart: { gap: spacing.xs, marginTop: spacing.xs },
-  columns: { flexDirection: 'row', gap: 3 },
+  columns: { flexDirection: 'row', gap: spacing.xs },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   lastWeekBar: {
     position: 'absolute',
@@ -11,11 +11,7 @@ export default createStyles(({ colors, spacing }) => ({
     borderRadius: 5,
     backgroundColor: colors.headerBarComparison,
   },
-  todayBar: { width: '68%', overflow: 'hidden', borderRadius: 5 },
-  wideBar: { width: '100%' },
-  uncomparedPart: { flex: 1, opacity: 0.75, backgroundColor: colors.headerBar },
-  comparedPart: { backgroundColor: colors.headerBar },
-  label: { width: 40 },
-  narrowSpan: { alignItems: 'flex-end' },
+  todayBar: { width: '100%', borderRadius: 5, backgroundColor: colors.headerBar },
+  narrowBar: { width: '62%' },
   labels: { flexDirection: 'row' },
 }));
