@@ -1,14 +1,16 @@
 //! Items sold by day, and the ranking over a range.
 
+use std::borrow::Cow;
 use std::collections::HashMap;
 
 use chrono::NaiveDate;
 use rust_decimal::Decimal;
+use sea_orm::sea_query::Expr;
 use sea_orm::{
-    ActiveModelTrait, ColumnTrait, ConnectionTrait, DbErr, EntityTrait, QueryFilter,
+    ActiveModelTrait, ColumnTrait, ConnectionTrait, DbErr, EntityTrait, QueryFilter, QuerySelect,
     TransactionTrait,
 };
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -54,6 +56,11 @@ const CLAIM_SQL: &str = "
     WHERE shop_id > $1 AND (topic_versions ->> 'invoices')::bigint > report_progress.invoices_version
     ORDER BY shop_id LIMIT 1
     FOR UPDATE OF report_progress SKIP LOCKED";
+
+/// An element of `daily_item_report.items`: the name, the quantity in thousandths and the amount.
+/// The name is borrowed, because a year repeats each one hundreds of times.
+#[derive(Deserialize)]
+struct SoldItem<'a>(#[serde(borrow)] Cow<'a, str>, i64, i64);
 
 #[derive(Serialize, ToSchema)]
 pub struct TopItem {
@@ -105,28 +112,35 @@ pub async fn load_top_items(
     range: DayRange,
 ) -> Result<Vec<TopItem>, DbErr> {
     build_stale_days(&state.database, authorized.shop.id, range).await?;
-    let reports = daily_item_report::Entity::find()
+    let items_by_day: Vec<String> = daily_item_report::Entity::find()
+        .select_only()
+        .expr(Expr::cust("items::text"))
         .filter(daily_item_report::Column::ShopId.eq(authorized.shop.id))
         .filter(daily_item_report::Column::Day.between(range.from, range.to))
+        .into_tuple()
         .all(&state.database)
         .await?;
 
-    let mut totals_by_name: HashMap<&str, (i64, i64)> = HashMap::new();
-    for (name, quantity, amount) in reports.iter().flat_map(|report| &report.items.0) {
-        let (total_quantity, total_amount) = totals_by_name.entry(name).or_default();
-        *total_quantity += quantity;
-        *total_amount += amount;
+    let mut totals_by_name: HashMap<Cow<str>, (i64, i64)> = HashMap::new();
+    for json in &items_by_day {
+        let items: Vec<SoldItem> =
+            serde_json::from_str(json).map_err(|error| DbErr::Json(error.to_string()))?;
+        for SoldItem(name, quantity, amount) in items {
+            let (total_quantity, total_amount) = totals_by_name.entry(name).or_default();
+            *total_quantity += quantity;
+            *total_amount += amount;
+        }
     }
     let mut items: Vec<_> = totals_by_name
         .into_iter()
         .filter(|(_, totals)| *totals != (0, 0))
         .collect();
-    items.sort_by_key(|&(name, (_, amount))| (-amount, name));
+    items.sort_by_cached_key(|(name, (_, amount))| (-amount, name.clone()));
     let top_items = items
         .into_iter()
         .take(TOP_ITEM_COUNT)
         .map(|(name, (quantity, amount))| TopItem {
-            name: name.to_owned(),
+            name: name.into_owned(),
             qty: Decimal::new(quantity, 3),
             amount,
         });

@@ -10,6 +10,7 @@ mod command_line;
 mod cors;
 mod database_outage;
 mod delivery_cleanup;
+mod ingest_groups;
 mod inventory;
 mod invitations;
 mod invoice_revisions;

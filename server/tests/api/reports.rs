@@ -208,8 +208,8 @@ async fn job_on_two_instances_builds_the_item_reports_of_a_locked_shop() {
         .await
         .unwrap();
     assert_eq!(
-        rows.into_iter().map(|row| row.items.0).collect::<Vec<_>>(),
-        [[("Cà phê".to_owned(), 1000, 1000)]]
+        rows.into_iter().map(|row| row.items).collect::<Vec<_>>(),
+        [json!([["Cà phê", 1000, 1000]])]
     );
 }
 
@@ -278,4 +278,17 @@ async fn chain_report_leaves_out_shops_of_other_accounts() {
         &report.expect_success(),
         json!({"revenue": 0, "shops": [], "excludedShops": []}),
     );
+}
+
+#[tokio::test]
+async fn item_name_with_quotes_is_reported_as_sent() {
+    let (_server, shop) = start_shop().await;
+    let name = r#"Pizza 12" \ cay"#;
+    shop.sync(&[build_invoice(
+        "I1",
+        1000,
+        json!({"lines": [build_line(name, 1, 1000)]}),
+    )])
+    .await;
+    assert_eq!(shop.read(MONDAY_REPORT).await["topItems"][0]["name"], name);
 }

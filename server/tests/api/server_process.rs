@@ -17,6 +17,19 @@ fn redirect_agent(process: &ServerProcess, shop: &TestShop) -> Client {
         .with_token(shop.agent.token.as_ref().unwrap())
 }
 
+async fn register_account(process: &ServerProcess) -> Client {
+    let body =
+        json!({"displayName": "Lan Anh", "email": "lan.anh@example.com", "password": PASSWORD});
+    let response = process
+        .anonymous
+        .post("/v1/auth/register", body)
+        .await
+        .expect_success();
+    process
+        .anonymous
+        .with_token(response["token"].as_str().unwrap())
+}
+
 fn build_sales_batch(shop: &TestShop, sequence: i64) -> Value {
     let invoices = (0..INVOICES_PER_BATCH)
         .map(|index| build_invoice(&format!("I{sequence}-{index}"), 1000, json!({})));
@@ -81,16 +94,7 @@ async fn sigterm_closes_sockets_and_exits_cleanly() {
     let (server, _shop) = start_shop().await;
     let installation = Installation::new(&server.database);
     let process = installation.start_server().await;
-    let body =
-        json!({"displayName": "Lan Anh", "email": "lan.anh@example.com", "password": PASSWORD});
-    let token = process
-        .anonymous
-        .post("/v1/auth/register", body)
-        .await
-        .expect_success()["token"]
-        .take();
-    let mut socket =
-        TestSocket::connect(&process.anonymous.with_token(token.as_str().unwrap())).await;
+    let mut socket = TestSocket::connect(&register_account(&process).await).await;
 
     process.terminate().await;
     socket.assert_closes().await;
@@ -106,15 +110,7 @@ async fn request_log_holds_no_password_token_or_key() {
     );
     let process = installation.start_server().await;
 
-    let body =
-        json!({"displayName": "Lan Anh", "email": "lan.anh@example.com", "password": PASSWORD});
-    let token = process
-        .anonymous
-        .post("/v1/auth/register", body)
-        .await
-        .expect_success()["token"]
-        .take();
-    let account = process.anonymous.with_token(token.as_str().unwrap());
+    let account = register_account(&process).await;
     account.get("/v1/shops").await.expect_success();
     account
         .get("/reset-password?token=secret-reset-token")
@@ -129,7 +125,7 @@ async fn request_log_holds_no_password_token_or_key() {
     assert!(log.contains("/v1/agent/sync"), "{log}");
     let secrets = [
         PASSWORD,
-        token.as_str().unwrap(),
+        account.token.as_ref().unwrap(),
         "secret-reset-token",
         shop.agent.token.as_ref().unwrap(),
         &installation.settings["JWT_SECRET"],
