@@ -40,6 +40,14 @@ async function renderOverview(shops) {
 }
 
 describe('figures', () => {
+  test('names the shift day, not the calendar date, after midnight', async () => {
+    await renderOverview([
+      createShop({ shiftDay: '2027-01-10', computedAt: '2027-01-10T17:30:00.000000Z' }),
+    ]);
+
+    expect(screen.getByText('Sunday, 10 January')).toBeOnTheScreen();
+  });
+
   test('adds the shops into chain totals', async () => {
     await renderOverview([createShop(), KARAOKE]);
 

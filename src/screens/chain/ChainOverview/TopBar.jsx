@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import max from 'lodash/max';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,14 +13,13 @@ import {
 } from '../../../components';
 import { useAccount, useFormat, useShopsStore } from '../../../hooks';
 import { selectShops } from '../../../stores/shopsStore';
-import { getDay } from '../../../utils/time';
 import useStyles from './styles';
 
 function selectBarState(state) {
   const shops = selectShops(state);
   return {
-    serverNow: state.serverNow,
-    timezone: shops[0]?.timezone,
+    // The day of the figures, which after midnight is still the previous calendar date.
+    shiftDay: max(shops.map((shop) => shop.shiftDay)),
     // An account that holds only manager access cannot link a shop.
     canLinkShop: shops.length === 0 || shops.some(({ role }) => role === 'owner'),
   };
@@ -32,14 +32,14 @@ export function TopBar({ resource }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const account = useAccount();
-  const { serverNow, timezone, canLinkShop } = useShopsStore(selectBarState);
+  const { shiftDay, canLinkShop } = useShopsStore(selectBarState);
 
   return (
     <Gradient isHorizontal style={{ paddingTop: top }}>
       <View style={styles.bar}>
         <View style={styles.titles}>
           <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
-            {timezone ? formatDay(getDay(serverNow, timezone), 'long') : account.displayName}
+            {shiftDay ? formatDay(shiftDay, 'long') : account.displayName}
           </Text>
           <Text role="heading" variant="title" color="onHeader">
             {t('chain.title')}
