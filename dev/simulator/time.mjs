@@ -14,11 +14,6 @@ export function getLocalHour(time) {
   return Math.floor(((time + UTC_OFFSET_MS) % DAY_MS) / HOUR_MS);
 }
 
-/** The local calendar date as YYYY-MM-DD. */
-export function getLocalDate(time) {
-  return formatTimestamp(time + UTC_OFFSET_MS).slice(0, 10);
-}
-
 /** 0 is Sunday. */
 export function getLocalWeekday(time) {
   return new Date(time + UTC_OFFSET_MS).getUTCDay();

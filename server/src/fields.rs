@@ -1,7 +1,8 @@
 //! Input values that validate and normalize themselves when deserialized.
 
 use chrono::{DateTime, Datelike, NaiveDate, SubsecRound, Utc};
-use rust_decimal::Decimal;
+use rust_decimal::RoundingStrategy;
+use rust_decimal::prelude::{Decimal, ToPrimitive};
 use serde::Deserialize;
 use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
@@ -10,6 +11,13 @@ pub const MAX_AMOUNT: i64 = 1_000_000_000_000;
 const MAX_COUNT: i64 = 1_000_000_000;
 const MAX_ID_LENGTH: usize = 64;
 const SUPPORTED_YEARS: std::ops::RangeInclusive<i32> = 1900..=2200;
+
+/// Rounds to whole VND, half away from zero. Returns `None` outside the range of `i64`.
+pub fn round_amount(amount: Decimal) -> Option<i64> {
+    amount
+        .round_dp_with_strategy(0, RoundingStrategy::MidpointAwayFromZero)
+        .to_i64()
+}
 
 /// Trims `text` and converts it to NFC, so that equal names compare equal however they were typed.
 pub fn normalize_text(text: &str, max_length: usize) -> Result<String, String> {

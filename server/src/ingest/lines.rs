@@ -1,10 +1,9 @@
 //! Line totals and limits, shared by sessions and invoices.
 
-use rust_decimal::RoundingStrategy;
-use rust_decimal::prelude::{Decimal, ToPrimitive};
+use rust_decimal::Decimal;
 
 use super::parse::Rejection;
-use crate::fields::{Amount, MAX_AMOUNT, Quantity};
+use crate::fields::{Amount, MAX_AMOUNT, Quantity, round_amount};
 
 const MAX_LINE_COUNT: usize = 500;
 
@@ -38,10 +37,7 @@ pub fn convert_lines<R, L>(
 
 /// Rounds half away from zero. Returns `None` past the limit of an amount.
 pub fn compute_line_total(quantity: Quantity, unit_price: Amount) -> Option<i64> {
-    let total = (quantity.0 * Decimal::from(unit_price.0))
-        .round_dp_with_strategy(0, RoundingStrategy::MidpointAwayFromZero);
-    total
-        .to_i64()
+    round_amount(quantity.0 * Decimal::from(unit_price.0))
         .filter(|total| (-MAX_AMOUNT..=MAX_AMOUNT).contains(total))
 }
 

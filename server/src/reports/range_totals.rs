@@ -3,8 +3,7 @@
 use std::collections::HashMap;
 
 use chrono::NaiveDate;
-use rust_decimal::RoundingStrategy;
-use rust_decimal::prelude::{Decimal, ToPrimitive};
+use rust_decimal::Decimal;
 use sea_orm::{DatabaseConnection, DbErr, FromQueryResult};
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -13,6 +12,7 @@ use uuid::Uuid;
 use super::daily_totals::ByMethod;
 use super::day_range::DayRange;
 use crate::database::build_statement;
+use crate::fields::round_amount;
 
 /// One row for each day of the range (`day` set) and one for each shop (`shop_id` set). Being one
 /// statement, the two kinds always add up to the same totals.
@@ -143,8 +143,5 @@ pub async fn load_range_totals(
 }
 
 fn compute_average(totals: PeriodTotals) -> Option<i64> {
-    let average = Decimal::from(totals.revenue).checked_div(totals.invoice_count.into())?;
-    average
-        .round_dp_with_strategy(0, RoundingStrategy::MidpointAwayFromZero)
-        .to_i64()
+    round_amount(Decimal::from(totals.revenue).checked_div(totals.invoice_count.into())?)
 }

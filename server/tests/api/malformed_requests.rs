@@ -1,11 +1,11 @@
 //! Invalid input for every operation of the OpenAPI document gets a cause and never a 5xx.
 
-use quanlive_server::http::openapi::build_document;
 use reqwest::Method;
 use serde_json::{Value, json};
 use url::form_urlencoded::byte_serialize;
 
 use crate::support::client::{Client, Response, send_request};
+use crate::support::generate_document;
 use crate::support::shop::{TestShop, start_shop};
 
 struct Operation {
@@ -85,10 +85,6 @@ fn list_body_operations(document: &Value) -> impl Iterator<Item = Operation> {
     list_operations(document)
         .into_iter()
         .filter(|operation| operation.definition.get("requestBody").is_some())
-}
-
-fn generate_document() -> Value {
-    serde_json::to_value(build_document()).unwrap()
 }
 
 #[track_caller]

@@ -1,9 +1,6 @@
-use quanlive_server::http::openapi::build_document;
 use serde_json::Value;
 
-fn generate_document() -> Value {
-    serde_json::to_value(build_document()).unwrap()
-}
+use crate::support::generate_document;
 
 #[test]
 fn committed_document_matches_the_code() {

@@ -1,16 +1,16 @@
-use quanlive_server::http::openapi::build_document;
 use reqwest::Method;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
 use crate::support::changes::build_invoice;
 use crate::support::client::{Client, send_request};
+use crate::support::generate_document;
 use crate::support::shop::{TestShop, start_shop};
 use crate::support::socket::TestSocket;
 
 /// The method and path of every operation under a shop, with `shop_id` filled in.
 fn list_shop_operations(shop_id: Uuid) -> Vec<(Method, String)> {
-    let document = serde_json::to_value(build_document()).unwrap();
+    let document = generate_document();
     let mut operations = Vec::new();
     for (template, item) in document["paths"].as_object().unwrap() {
         if !template.contains("{shopId}") {

@@ -45,3 +45,8 @@ pub fn assert_fields(actual: &serde_json::Value, expected: serde_json::Value) {
         );
     }
 }
+
+/// The OpenAPI document of the current code.
+pub fn generate_document() -> serde_json::Value {
+    serde_json::to_value(quanlive_server::http::openapi::build_document()).unwrap()
+}
