@@ -1,24 +1,20 @@
-import * as v from 'valibot';
+import { array, string, type } from 'superstruct';
+import { readStoredJson } from '../utils/storedJson';
 
 export const SESSION_KEY = 'session';
 const PENDING_SIGN_OUTS_KEY = 'pendingSignOuts';
 
-const sessionSchema = v.object({
-  token: v.string(),
-  account: v.looseObject(v.entriesFromList(['id', 'email', 'displayName'], v.string())),
+const sessionSchema = type({
+  token: string(),
+  account: type({ id: string(), email: string(), displayName: string() }),
 });
 
 /** Stores the session, and the tokens whose sign-out has not reached the server yet. */
 export function createSessionStorage(tokenStorage) {
-  async function readValue(key, schema) {
-    // The keystore cannot decrypt a value after its keys are invalidated.
-    const text = await tokenStorage.getItem(key).catch(() => null);
-    const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
-    return result.success ? result.output : null;
-  }
+  const readValue = (key, schema) => readStoredJson(tokenStorage, key, schema);
   const writeValue = (key, value) => tokenStorage.setItem(key, JSON.stringify(value));
   const readPendingSignOuts = async () =>
-    (await readValue(PENDING_SIGN_OUTS_KEY, v.array(v.string()))) ?? [];
+    (await readValue(PENDING_SIGN_OUTS_KEY, array(string()))) ?? [];
 
   return {
     readSession: () => readValue(SESSION_KEY, sessionSchema),

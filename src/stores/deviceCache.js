@@ -1,7 +1,8 @@
 import { dehydrate, hydrate } from '@tanstack/react-query';
 import orderBy from 'lodash/orderBy';
 import throttle from 'lodash/throttle';
-import * as v from 'valibot';
+import { array, number, record, string, type } from 'superstruct';
+import { readStoredJson } from '../utils/storedJson';
 import { selectShops } from './shopsStore';
 
 export const CACHE_KEY = 'cache';
@@ -9,36 +10,36 @@ export const CACHE_KEY = 'cache';
 export const MAX_CACHE_LENGTH = 1_200_000;
 const WRITE_INTERVAL_MS = 5000;
 
-const hourlyRevenueSchema = v.record(v.string(), v.number());
-
-const shopSchema = v.looseObject({
-  ...v.entriesFromList(['id', 'name', 'timezone', 'shiftDay', 'computedAt'], v.string()),
-  ...v.entriesFromList(
-    ['revenue', 'invoiceCount', 'unpaidAmount', 'tableCount', 'occupiedTableCount', 'version'],
-    v.number(),
-  ),
-  revenueByHour: hourlyRevenueSchema,
-  topicVersions: v.record(v.string(), v.number()),
+const shopSchema = type({
+  id: string(),
+  name: string(),
+  timezone: string(),
+  shiftDay: string(),
+  computedAt: string(),
+  revenue: number(),
+  invoiceCount: number(),
+  unpaidAmount: number(),
+  tableCount: number(),
+  occupiedTableCount: number(),
+  version: number(),
+  revenueByHour: record(string(), number()),
+  topicVersions: record(string(), number()),
 });
 
-const snapshotSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({
-    version: v.string(),
-    accountId: v.string(),
-    updatedAt: v.number(),
-    clockSkewMs: v.number(),
-    shops: v.array(shopSchema),
-    queries: v.array(
-      v.looseObject({
-        queryHash: v.string(),
-        queryKey: v.array(v.unknown()),
-        state: v.looseObject({ data: v.looseObject({}), dataUpdatedAt: v.number() }),
-      }),
-    ),
-  }),
-);
+const querySchema = type({
+  queryHash: string(),
+  queryKey: array(),
+  state: type({ data: type({}), dataUpdatedAt: number() }),
+});
+
+const snapshotSchema = type({
+  version: string(),
+  accountId: string(),
+  updatedAt: number(),
+  clockSkewMs: number(),
+  shops: array(shopSchema),
+  queries: array(querySchema),
+});
 
 // The app works without its cache, as on a phone whose storage is full.
 const logStorageError = (error) => console.warn(`Could not write the "${CACHE_KEY}" key`, error);
@@ -109,10 +110,8 @@ export function createDeviceCache({ storage, appVersion, shopsStore, queryClient
      */
     async open(nextAccountId) {
       accountId = nextAccountId;
-      const storedText = await storage.getItem(CACHE_KEY).catch(() => null);
-      const { success, output: snapshot } = v.safeParse(snapshotSchema, storedText);
-      const isUsable =
-        success && snapshot.accountId === accountId && snapshot.version === appVersion;
+      const snapshot = await readStoredJson(storage, CACHE_KEY, snapshotSchema);
+      const isUsable = snapshot?.accountId === accountId && snapshot.version === appVersion;
       if (isUsable) {
         shopsStore.getState().restore(snapshot);
         hydrate(queryClient, { queries: snapshot.queries });
@@ -125,8 +124,8 @@ export function createDeviceCache({ storage, appVersion, shopsStore, queryClient
           if (state.shopIds !== previous.shopIds) flushWrites();
           else if (state.shopsById !== previous.shopsById) scheduleWrite();
         }),
-        queryClient.getQueryCache().subscribe(({ type }) => {
-          if (type === 'updated' || type === 'removed') scheduleWrite();
+        queryClient.getQueryCache().subscribe((event) => {
+          if (event.type === 'updated' || event.type === 'removed') scheduleWrite();
         }),
       ];
       return isUsable;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
+import * as v from 'superstruct';
 import { changePassword } from '../../../api/account';
 import { Callout, FormField, FormScreen } from '../../../components';
 import { useApiForm, useShowNotice } from '../../../hooks';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
+import * as v from 'superstruct';
 import { deleteAccount } from '../../../api/account';
 import { Card, FormField, FormScreen, ListRow } from '../../../components';
 import { useAccount, useApiForm, useShowNotice } from '../../../hooks';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
+import * as v from 'superstruct';
 import { updateAccount } from '../../../api/account';
 import { FormField, FormScreen } from '../../../components';
 import { useAccount, useApiForm } from '../../../hooks';

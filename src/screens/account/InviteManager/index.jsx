@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
+import * as v from 'superstruct';
 import { createInvitation } from '../../../api/team';
 import { FormField, FormScreen } from '../../../components';
 import { useApiForm, useOwnedShops, useShowNotice } from '../../../hooks';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
+import * as v from 'superstruct';
 import { Button, DiscardGuard, FormSubmit } from '../../../components';
 import { useApiForm } from '../../../hooks';
 import { shopIdsSchema } from '../../../utils/validation';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
+import * as v from 'superstruct';
 import { requestPasswordReset } from '../../../api/auth';
 import { Button, Callout, FormField, FormSubmit } from '../../../components';
 import { useApiForm } from '../../../hooks';

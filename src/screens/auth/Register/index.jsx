@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
+import * as v from 'superstruct';
 import { register } from '../../../api/auth';
 import { DiscardGuard, FormField, FormSubmit, LinkPrompt } from '../../../components';
 import { useApiForm } from '../../../hooks';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
+import * as v from 'superstruct';
 import { signIn } from '../../../api/auth';
 import { Button, Callout, FormField, FormSubmit, LinkPrompt } from '../../../components';
 import { useApiForm, useSession } from '../../../hooks';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as v from 'valibot';
+import * as v from 'superstruct';
 import {
   FormSubmit,
   Header,
