@@ -2,8 +2,8 @@ import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 const USER_FILE_DIRECTORY_NAME = 'UserFiles';
-// expo-image-manipulator writes its output to a directory of its own.
-const DIRECTORY_NAMES = [USER_FILE_DIRECTORY_NAME, 'ImageManipulator'];
+// The manipulator's output, and the cropper's on Android, stay in their libraries' directories.
+const DIRECTORY_NAMES = [USER_FILE_DIRECTORY_NAME, 'ImageManipulator', 'ImagePicker'];
 
 /** Returns the directory for shared reports and picked photos, which `fileCache.clear` removes. */
 export function createUserFileDirectory() {
