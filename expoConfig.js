@@ -7,6 +7,32 @@ const PHOTO_PERMISSION_TEXT = {
   vi: 'QuanLive mở thư viện ảnh để bạn chọn ảnh đại diện.',
 };
 
+// Expo's template and the libraries declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // Launcher badges, from the ShortcutBadger dependency of expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 /** The Expo configuration that the release build and the development entry share. */
 module.exports = function createExpoConfig(assetDirectory = './src/assets') {
   return {
@@ -32,10 +58,7 @@ module.exports = function createExpoConfig(assetDirectory = './src/assets') {
         monochromeImage: `${assetDirectory}/adaptive-icon.png`,
         backgroundColor: BRAND_COLOR,
       },
-      blockedPermissions: [
-        'android.permission.RECEIVE_BOOT_COMPLETED',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-      ],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
       '@react-native-community/datetimepicker',
