@@ -1,5 +1,6 @@
 import range from 'lodash/range.js';
 import { buildInvoiceChange } from '../dev/harness/changes.mjs';
+import { LOOPBACK_HOST } from '../dev/harness/network.mjs';
 import { expect, test } from '../dev/harness/playwrightFixtures.mjs';
 import { Agent } from '../dev/simulator/agent.mjs';
 
@@ -9,7 +10,7 @@ async function getSummary(owner) {
 }
 
 test.describe("the simulator's agent", () => {
-  test('counts a sale once when it restarts before storing the answer', async ({
+  test('counts a sale once when it restarts before storing the response', async ({
     backend,
     shop,
     owner,
@@ -56,8 +57,8 @@ test.describe("the simulator's agent", () => {
     await agent.disconnect();
   });
 
-  test('sends its queue when the server answers again', async ({ apiProxy, shop, owner }) => {
-    const serverUrl = `http://127.0.0.1:${apiProxy.port}`;
+  test('sends its queue when the server is reachable again', async ({ apiProxy, shop, owner }) => {
+    const serverUrl = `http://${LOOPBACK_HOST}:${apiProxy.port}`;
     const agent = new Agent({ serverUrl, agentKey: shop.agentKey, state: shop.agent.state });
     agent.once('failure', apiProxy.connect);
     agent.enqueueChanges([buildInvoiceChange(100_000)]);

@@ -24,7 +24,7 @@ test('check 10: a cold start in airplane mode shows cached figures under the off
   await expect(app.getShopCard(shop)).not.toContainText('Online');
 });
 
-test('a sale made while the socket was down appears when it returns, with no touch', async ({
+test('a sale made while the socket was down appears after the reconnect, without user input', async ({
   apiProxy,
   app,
   owner,
@@ -62,7 +62,7 @@ test('a shop with 5,000 queued changes shows its progress and reaches exact tota
   await expect(app.getShopCard(shop)).toContainText('Online');
 });
 
-test('a shop that is silent for 2 minutes shows when it was last updated', async ({
+test('a shop without a sync for 2 minutes shows when it was last updated', async ({
   app,
   backend,
   owner,

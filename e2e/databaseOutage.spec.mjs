@@ -3,7 +3,7 @@ import { expect, test } from '../dev/harness/playwrightFixtures.mjs';
 
 test.use({ hasDatabaseProxy: true });
 
-test('the app keeps its cache and session while PostgreSQL is away, then goes live again', async ({
+test('the app keeps its cache and session during a database outage, then reconnects', async ({
   app,
   backend,
   owner,

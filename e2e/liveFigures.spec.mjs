@@ -8,9 +8,11 @@ import {
   getTimestamp,
 } from '../dev/harness/changes.mjs';
 import { expect, test } from '../dev/harness/playwrightFixtures.mjs';
+import { downloadCsv } from './downloadCsv.mjs';
 
 /** The specification allows 5 s. The project's own goal is stricter. */
 const LIVE_UPDATE_DEADLINE_MS = 1_000;
+const ROLLOVER_DELAY_MS = 3_000;
 
 test('check 4: Chain overview shows 5/12 within 1 s of the agent sending it', async ({
   app,
@@ -85,4 +87,56 @@ test('check 7: Reports shows the locked notice for a shop without reporting', as
   await app.openShop(shop, 'reports');
 
   await expect(app.getText('Reports are locked')).toBeVisible();
+});
+
+test('revenue is equal on every screen and in the CSV after out-of-order revisions', async ({
+  app,
+  owner,
+  shop,
+}) => {
+  const editedInvoice = buildInvoiceChange(100_000);
+  const deletedInvoice = buildInvoiceChange(60_000);
+  const edit = buildRevisionChange(editedInvoice, { total: 70_000 });
+  const deletion = buildRevisionChange(deletedInvoice, { status: 'deleted' });
+  const refund = buildInvoiceChange(-5_000);
+  await shop.sendChanges([edit, editedInvoice, deletedInvoice, deletion, refund]);
+  await shop.sendChanges([editedInvoice, deletedInvoice, edit, refund]);
+  const expectRevenue = (testId) => expect(app.getByTestId(testId)).toHaveText('65,000 ₫');
+
+  await app.signIn(owner);
+  await expectRevenue('chain-revenue');
+  await app.getRow('Chain report').click();
+  await expectRevenue('report-revenue');
+  await app.goBack();
+  await app.openShop(shop);
+  await expectRevenue('shop-revenue');
+  await app.openTab('sales');
+  await expectRevenue('sales-revenue');
+  await app.openTab('reports');
+  await expectRevenue('report-revenue');
+
+  expect(await downloadCsv(app)).toContain('Revenue (VND),65000\r\n');
+});
+
+test('an open Sales screen resets at the rollover, and Reports keeps the previous day', async ({
+  app,
+  createShop,
+  owner,
+}) => {
+  let clockOffsetMs = 0;
+  const getShopTime = () => new Date(Date.now() + clockOffsetMs);
+  const shop = await createShop({ agentOptions: { getShopTime } });
+  await shop.sendChanges([buildInvoiceChange(100_000)]);
+  await app.signIn(owner);
+  await app.openShop(shop, 'sales');
+  await expect(app.getByTestId('sales-revenue')).toHaveText('100,000 ₫');
+
+  // The last request of the agent sets the shop's clock to just before the rollover.
+  const { shops } = await owner.api.get('/v1/shops');
+  clockOffsetMs = Date.parse(shops[0].shiftDayEndsAt) - ROLLOVER_DELAY_MS - Date.now();
+  await shop.agent.sendHeartbeat();
+
+  await expect(app.getByTestId('sales-revenue')).toHaveText('0 ₫');
+  await app.openTab('reports');
+  await expect(app.getByTestId('report-revenue')).toHaveText('100,000 ₫');
 });

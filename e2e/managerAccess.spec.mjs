@@ -153,7 +153,7 @@ test('an invitation sent from Profile gives the manager the chosen shop', async 
   expect(acceptance).toEqual({ shopIds: [shopB.id] });
 });
 
-test('a shop that is taken away leaves the open app and its cache', async ({
+test('revoked access removes the shop from the open app and its cache', async ({
   app,
   manager,
   owner,

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import {
   buildCancellationChange,
   buildInvoiceChange,
@@ -10,10 +9,11 @@ import {
 } from '../dev/harness/changes.mjs';
 import { expect, test } from '../dev/harness/playwrightFixtures.mjs';
 import { ageLastSync, ageServerStart } from '../dev/harness/testShop.mjs';
+import { downloadCsv } from './downloadCsv.mjs';
 
 const MINUTES_PER_WEEK = 7 * 24 * 60;
 
-test.describe('who is cancelling', () => {
+test.describe('the staff summary', () => {
   test.beforeEach(async ({ app, owner, shop }) => {
     const invoice = buildInvoiceChange(100_000);
     await shop.sendChanges([
@@ -27,7 +27,7 @@ test.describe('who is cancelling', () => {
     await app.page.getByRole('tab', { name: 'By staff' }).click();
   });
 
-  test('By staff lists the largest total first', async ({ app }) => {
+  test('lists the largest total first', async ({ app }) => {
     await expect(app.getRow(/Quốc Bảo|Hải Yến/)).toContainText([
       /Quốc Bảo.*75,000/,
       /Hải Yến.*25,000/,
@@ -42,7 +42,7 @@ test.describe('who is cancelling', () => {
   });
 });
 
-test.describe('did the shift add up', () => {
+test.describe('the shift summary', () => {
   const buildShiftInvoice = () => buildInvoiceChange(100_000, { createdAt: getTimestamp(30) });
 
   test.beforeEach(async ({ app, owner, shop }) => {
@@ -63,7 +63,7 @@ test.describe('did the shift add up', () => {
     await app.getRow('Shift closed').click();
   });
 
-  test('the summary shows the cash difference', async ({ app }) => {
+  test('shows the cash difference', async ({ app }) => {
     await expect(app.getText('The cash is 20,000 ₫ short')).toBeVisible();
   });
 
@@ -77,7 +77,7 @@ test.describe('did the shift add up', () => {
   });
 });
 
-test('has a shop stopped syncing: 10 silent minutes with guests send a push that opens it', async ({
+test('10 minutes without a sync and with an occupied table send a push that opens the shop', async ({
   app,
   backend,
   owner,
@@ -95,7 +95,7 @@ test('has a shop stopped syncing: 10 silent minutes with guests send a push that
   await expect(app.getHeading(shop.name)).toBeVisible();
 });
 
-test.describe('which shop is doing best', () => {
+test.describe('the chain report', () => {
   test.beforeEach(async ({ app, createShop, owner }) => {
     const cafe = await createShop({ name: '=Cà phê Mộc' });
     const karaoke = await createShop({ name: 'Karaoke Sao Đêm' });
@@ -111,26 +111,22 @@ test.describe('which shop is doing best', () => {
     await expect(app.getByTestId('report-revenue')).toHaveText('400,000 ₫');
   });
 
-  test('the chain report ranks shops by revenue, with share and change', async ({ app }) => {
+  test('ranks shops by revenue, with share and change', async ({ app }) => {
     await expect(app.getRow(/Karaoke|Cà phê/)).toContainText([
       /Karaoke Sao Đêm.*75%.*50%/,
       /Cà phê Mộc.*25%/,
     ]);
   });
 
-  test('the chain report names the shop that it leaves out', async ({ app }) => {
+  test('names the shop that it leaves out', async ({ app }) => {
     await expect(app.getText('Left out because online reporting is off: Bếp Nhà.')).toBeVisible();
   });
 
   test('the shared CSV keeps Vietnamese, and a name that starts with = stays text', async ({
     app,
   }) => {
-    const [download] = await Promise.all([
-      app.page.waitForEvent('download'),
-      app.getButton('Share as CSV').click(),
-    ]);
+    const csv = await downloadCsv(app);
 
-    const csv = await readFile(await download.path(), 'utf8');
     expect(csv).toMatch(/^\uFEFF/);
     expect(csv).toContain('Karaoke Sao Đêm,300000');
     expect(csv).toContain(`"'=Cà phê Mộc",100000`);

@@ -12,7 +12,10 @@ function simulateDays(profile, dayCount) {
 
 test.describe('the simulator', () => {
   for (const profile of [...CHAIN_PROFILES, UNLINKED_PROFILE]) {
-    test(`makes only changes that the server accepts: ${profile.key}`, async ({ shop, owner }) => {
+    test(`generates only changes that the server accepts: ${profile.key}`, async ({
+      shop,
+      owner,
+    }) => {
       await shop.sendChanges(simulateDays(profile, 3));
 
       const { shops } = await owner.api.get('/v1/shops');
@@ -20,7 +23,7 @@ test.describe('the simulator', () => {
     });
   }
 
-  test('makes the same invoices whether or not it is interrupted', () => {
+  test('generates the same invoices whether or not it is interrupted', () => {
     const [profile] = CHAIN_PROFILES;
     const selectInvoices = (changes) => changes.filter(({ type }) => type === 'invoice');
     const pointOfSale = new PointOfSale(profile, START_TIME);
@@ -48,10 +51,10 @@ test.describe('the simulator', () => {
     await shop.sendChanges(simulateDays(CHAIN_PROFILES[0], 3));
 
     const { items } = await owner.api.get(`${shop.path}/activities?type=shift_close`);
-    const closings = await Promise.all(
+    const shiftCloses = await Promise.all(
       items.map(({ id }) => owner.api.get(`${shop.path}/activities/${id}`)),
     );
 
-    expect(closings.map(({ shift }) => shift.unsyncedRevenue)).toEqual(Array(9).fill(0));
+    expect(shiftCloses.map(({ shift }) => shift.unsyncedRevenue)).toEqual(Array(9).fill(0));
   });
 });
