@@ -6,6 +6,7 @@ const appConfig = require('./app.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.blockList = releaseConfig.resolver.blockList;
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 // The web build inlines the app config, so its cached modules depend on these settings.
 config.cacheVersion = JSON.stringify(appConfig.extra);
 
