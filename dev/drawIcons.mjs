@@ -1,6 +1,6 @@
 // Draws the app's icons into src/assets. Run it with `node dev/drawIcons.mjs`.
-import { writeFileSync } from 'node:fs';
-import { Resvg } from '@resvg/resvg-js';
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
 
 const BRAND_COLOR = '#4653D6';
 const LIVE_COLOR = '#3DDC97';
@@ -40,7 +40,7 @@ const ICONS = {
 };
 
 for (const [name, { width, content }] of Object.entries(ICONS)) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${content}</svg>`;
-  const png = new Resvg(svg, { fitTo: { mode: 'width', value: width } }).render().asPng();
-  writeFileSync(new URL(`../src/assets/${name}.png`, import.meta.url), png);
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width}" viewBox="0 0 100 100">${content}</svg>`;
+  const outputPath = fileURLToPath(new URL(`../src/assets/${name}.png`, import.meta.url));
+  await sharp(Buffer.from(svg)).toFile(outputPath);
 }
