@@ -25,3 +25,12 @@ export const textVariants = {
   small: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
   smallStrong: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
 };
+
+// Large text grows less than body text, as it does in the system's own apps.
+const MAX_FONT_SCALES = { display: 1.3, headline: 1.4, title: 1.6, subtitle: 1.8 };
+
+export const getMaxFontScale = (variant) => MAX_FONT_SCALES[variant] ?? 2;
+
+// Headers and filters do not scroll away, so at 200% they would leave no room for the content.
+export const MAX_BAR_FONT_SCALE = 1.3;
+export const MAX_CONTROL_FONT_SCALE = 1.6;

@@ -12,7 +12,11 @@ export default createStyles(({ colors, radius, spacing, touchTarget }) => ({
     borderRadius: radius.control,
   },
   primary: { backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.primaryContainer },
+  secondary: {
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.primaryContainer,
+  },
   danger: { backgroundColor: colors.error },
   text: { minHeight: touchTarget, paddingHorizontal: spacing.xs },
   dangerText: { minHeight: touchTarget, paddingHorizontal: spacing.xs },

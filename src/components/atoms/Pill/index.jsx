@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useTheme } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, useTheme } from '../../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -10,9 +10,14 @@ export function Pill({ label, tone = 'neutral', icon, iconColor, onPress, style,
   const styles = useStyles();
   const { color, backgroundColor } = useTheme().tones[tone];
   const pill = (
-    <View style={[styles.pill, { backgroundColor }, !onPress && style]}>
+    <View style={[styles.pill, { backgroundColor }, onPress ? styles.pressable : style]}>
       {icon && <Icon name={icon} size={icon === 'ellipse' ? 9 : 13} color={iconColor ?? color} />}
-      <Text variant="smallStrong" color={color} style={styles.label}>
+      <Text
+        variant="smallStrong"
+        color={color}
+        {...(tone === 'header' && { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE })}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

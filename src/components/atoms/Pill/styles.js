@@ -10,6 +10,7 @@ export default createStyles(({ radius, spacing, touchTarget }) => ({
     paddingVertical: 3,
     borderRadius: radius.pill,
   },
+  pressable: { minHeight: 28, paddingHorizontal: 10 },
   label: { flexShrink: 1 },
   target: { minHeight: touchTarget, maxWidth: '100%', justifyContent: 'center' },
 }));

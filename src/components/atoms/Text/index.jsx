@@ -1,17 +1,14 @@
 import { Text as NativeText } from 'react-native';
-import { textVariants, useTheme } from '../../../theme';
+import { getMaxFontScale, textVariants, useTheme } from '../../../theme';
 
 const TABULAR_NUMERALS = { fontVariant: ['tabular-nums'] };
-
-// Large text grows less than body text, as it does in the system's own apps.
-const MAX_FONT_SCALE = { display: 1.3, headline: 1.4, title: 1.6 };
 
 /** `variant` names a text style and `color` a theme colour. */
 export function Text({ variant = 'body', color = 'text', align, isTabular, style, ...props }) {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         textVariants[variant],

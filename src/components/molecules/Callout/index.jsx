@@ -2,11 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError } from '../../../api/errors';
 import { useAnnouncement } from '../../../hooks';
-import { useTheme } from '../../../theme';
+import { useIsCompact, useTheme } from '../../../theme';
+import { FittedText } from '../../atoms/FittedText';
 import { Icon } from '../../atoms/Icon';
 import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
-import useStyles from './styles';
+import useStyles, { ICON_SIZE } from './styles';
+
+// The margins and padding of a callout, and its icon.
+const TEXT_INSET = 82;
 
 /** A tinted message with an optional `action` ({label, onPress}). `isInline` joins its two texts. */
 export function Callout({
@@ -21,28 +25,50 @@ export function Callout({
 }) {
   const styles = useStyles();
   const { color, backgroundColor } = useTheme().tones[tone];
+  const isCompact = useIsCompact();
   useAnnouncement(isAnnounced && [title, message].filter(Boolean).join(' '));
-  const titleText = title ? (
-    <Text variant="label" color={color}>
-      {title}
-    </Text>
-  ) : null;
+  const titleProps = { variant: 'label', color };
+  const messageProps = { variant: 'caption', color };
+
   return (
-    <View role="alert" aria-live="polite" style={[styles.callout, { backgroundColor }, style]}>
-      <View style={styles.content}>
-        <Icon name={icon} size={18} color={color} />
+    <View
+      role="alert"
+      aria-live={isAnnounced ? 'polite' : 'off'}
+      style={[styles.callout, !isCompact && styles.columns, { backgroundColor }, style]}
+    >
+      <View style={[styles.content, !isCompact && styles.column]}>
+        <Icon name={icon} size={ICON_SIZE} color={color} />
         <View style={styles.texts}>
-          {!isInline && titleText}
-          {message || isInline ? (
-            <Text variant="caption" color={color}>
-              {isInline && title ? <>{titleText} </> : null}
+          {isInline ? (
+            <Text {...messageProps}>
+              {title ? (
+                <>
+                  <Text {...titleProps}>{title}</Text>{' '}
+                </>
+              ) : null}
               {message}
             </Text>
-          ) : null}
+          ) : (
+            <>
+              {title ? (
+                <FittedText {...titleProps} inset={TEXT_INSET}>
+                  {title}
+                </FittedText>
+              ) : null}
+              {message ? (
+                <FittedText {...messageProps} inset={TEXT_INSET}>
+                  {message}
+                </FittedText>
+              ) : null}
+            </>
+          )}
         </View>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable
+          onPress={action.onPress}
+          style={[styles.action, isCompact && styles.stackedAction]}
+        >
           <Text variant="label" color={color} style={styles.actionLabel}>
             {action.label}
           </Text>

@@ -1,6 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme';
 import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
 import useStyles from './styles';
@@ -40,7 +41,11 @@ export function ChipGroup({ options, value, onChange, label, style }) {
               style={styles.target}
             >
               <View style={[styles.chip, isSelected && styles.selected]}>
-                <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
+                <Text
+                  variant="label"
+                  color={isSelected ? 'onPrimary' : 'text'}
+                  maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                >
                   {option.label}
                 </Text>
               </View>

@@ -2,7 +2,7 @@ import { createStyles } from '../../../theme';
 
 export default createStyles(({ colors, radius, spacing, touchTarget }) => ({
   chips: { gap: 6, paddingHorizontal: spacing.lg },
-  target: { minHeight: touchTarget, justifyContent: 'center' },
+  target: { minHeight: touchTarget, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     minWidth: touchTarget,
     alignItems: 'center',

@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { Gradient } from '../../atoms/Gradient';
 import { IconButton } from '../../atoms/IconButton';
 import { Text } from '../../atoms/Text';
 import useStyles from './styles';
+
+// A longer title, such as a shop's name, does not fit one line beside a status pill.
+const MAX_LARGE_TITLE_LENGTH = 18;
 
 /**
  * The gradient header, with a back button. `children` extend the gradient, and `overlap` is a card
@@ -31,11 +35,22 @@ export function Header({ title, subtitle, trailing, overlap, isHorizontal, child
             onPress={() => navigation.goBack()}
           />
           <View style={styles.titles}>
-            <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant={trailing && title?.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'}
+              color="onHeader"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              numberOfLines={2}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="onHeaderSecondary" numberOfLines={2}>
+              <Text
+                variant="caption"
+                color="onHeaderSecondary"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                numberOfLines={2}
+              >
                 {subtitle}
               </Text>
             ) : null}

@@ -4,6 +4,9 @@ import { Skeleton } from '../../atoms/Skeleton';
 import { Text } from '../../atoms/Text';
 import useStyles from './styles';
 
+// The header's padding.
+const INSET = 32;
+
 /** A screen's main figure on the gradient. Without a `value` it shows a placeholder. */
 export function HeaderFigure({ label, value, ...figureProps }) {
   const styles = useStyles();
@@ -13,7 +16,7 @@ export function HeaderFigure({ label, value, ...figureProps }) {
         {label}
       </Text>
       {value ? (
-        <Figure {...figureProps} value={value} variant="display" color="onHeader" />
+        <Figure {...figureProps} value={value} inset={INSET} variant="display" color="onHeader" />
       ) : (
         <Skeleton isOnHeader width={220} height={34} radius={10} style={styles.placeholder} />
       )}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme';
 import { IconButton } from '../../atoms/IconButton';
 import { TextField } from '../TextField';
 
@@ -11,6 +12,7 @@ export function SearchField({ value, onChangeText, placeholder, ...props }) {
       icon="search-outline"
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       returnKeyType="search"
       {...props}
       value={value}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsCompact } from '../../../theme';
 import { Card } from '../../atoms/Card';
 import { Divider } from '../../atoms/Divider';
 import { Figure } from '../../atoms/Figure';
@@ -8,6 +9,7 @@ import useStyles from './styles';
 /** A card of `stats` ({label, value, testID}) that wraps when they do not fit on one line. */
 export function StatStrip({ stats, footer, style }) {
   const styles = useStyles();
+  const variant = useIsCompact() ? 'bodyStrong' : 'subtitle';
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.clip}>
@@ -17,7 +19,7 @@ export function StatStrip({ stats, footer, style }) {
               <Text variant="small" color="textSecondary">
                 {label}
               </Text>
-              <Figure value={value} testID={testID} />
+              <Figure variant={variant} value={value} testID={testID} />
             </View>
           ))}
         </View>

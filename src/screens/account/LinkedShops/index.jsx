@@ -13,8 +13,10 @@ import {
 import { useOwnedShops, useShop, useShopStatus, useShowNotice } from '../../../hooks';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { ShopRowList } from '../ShopRowList';
+import useStyles from './styles';
 
 function LinkedShopRow({ shopId, hasDivider, onUnlink }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const shop = useShop(shopId, ({ id, name, photoUrl }) => ({ id, name, photoUrl }));
   const status = useShopStatus(shopId);
@@ -31,6 +33,7 @@ function LinkedShopRow({ shopId, hasDivider, onUnlink }) {
           color="error"
           label={t('team.linkedShops.unlinkShop', { name: shop.name })}
           onPress={() => onUnlink(shop)}
+          style={styles.unlinkButton}
         />
       }
     />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Card, Icon, ListRow, Sheet } from '../../../components';
+import { Card, ListRow, RadioRow, Sheet } from '../../../components';
 import { LANGUAGE_NAMES } from '../../../locales';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 
@@ -33,27 +33,16 @@ export function LanguageRow() {
         subtitle={t('profile.languageHint')}
         onDismiss={() => setIsOpen(false)}
       >
-        <Card isList role="radiogroup">
-          {options.map(([language, name], index) => {
-            const isSelected = language === selectedLanguage;
-            return (
-              <ListRow
-                key={name}
-                role="radio"
-                aria-checked={isSelected}
-                title={name}
-                hasDivider={index > 0}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                    size={24}
-                    color={isSelected ? 'primary' : 'chartGrey'}
-                  />
-                }
-                onPress={() => selectLanguage(language)}
-              />
-            );
-          })}
+        <Card isList role="radiogroup" aria-label={t('profile.language')}>
+          {options.map(([language, name], index) => (
+            <RadioRow
+              key={name}
+              title={name}
+              isSelected={language === selectedLanguage}
+              hasDivider={index > 0}
+              onPress={() => selectLanguage(language)}
+            />
+          ))}
         </Card>
       </Sheet>
     </>

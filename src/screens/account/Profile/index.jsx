@@ -36,7 +36,7 @@ export function Profile({ navigation }) {
       <ScrollContent bounces={false}>
         <Gradient isHorizontal style={styles.identity}>
           <ProfilePhoto />
-          <View accessible>
+          <View accessible style={styles.names}>
             <Text variant="title" color="onHeader" align="center">
               {displayName}
             </Text>

@@ -9,4 +9,5 @@ export default createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xl,
   },
+  names: { alignSelf: 'stretch' },
 }));

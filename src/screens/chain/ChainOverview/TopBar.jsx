@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import { useAccount, useFormat, useShopsStore } from '../../../hooks';
 import { selectShops } from '../../../stores/shopsStore';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import useStyles from './styles';
 
 function selectBarState(state) {
@@ -38,10 +39,20 @@ export function TopBar({ resource }) {
     <Gradient isHorizontal style={{ paddingTop: top }}>
       <View style={styles.bar}>
         <View style={styles.titles}>
-          <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            numberOfLines={1}
+          >
             {shiftDay ? formatDay(shiftDay, 'long') : account.displayName}
           </Text>
-          <Text role="heading" variant="title" color="onHeader">
+          <Text
+            role="heading"
+            variant="title"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {t('chain.title')}
           </Text>
         </View>

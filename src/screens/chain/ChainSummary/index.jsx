@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChangePill, Gradient, HeaderFigure, Icon, StatStrip, Text } from '../../../components';
 import { useConnectionStatus, useFormat, useServerNow, useShops } from '../../../hooks';
+import { useIsLargeText } from '../../../theme';
 import { getChainTotals } from '../../../utils/chainTotals';
 import { getRevenueLabel } from '../../../utils/shopStatus';
 import { HourlyChart } from '../HourlyChart';
@@ -14,6 +15,7 @@ function Comparison({
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDay } = useFormat();
+  const isLargeText = useIsLargeText();
   if (changeRatio === null) return null;
 
   const period = isPastDay
@@ -22,9 +24,9 @@ function Comparison({
   const scope =
     comparedShopCount < shopCount && t('chain.comparedShops', { comparedShopCount, shopCount });
   return (
-    <View style={styles.comparison}>
+    <View style={[styles.comparison, isLargeText && styles.stackedComparison]}>
       <ChangePill isOnHeader ratio={changeRatio} />
-      <Text variant="caption" color="onHeaderSecondary" style={styles.wrappingText}>
+      <Text variant="caption" color="onHeaderSecondary" style={!isLargeText && styles.wrappingText}>
         {scope ? `${period} · ${scope}` : period}
       </Text>
     </View>

@@ -8,6 +8,7 @@ export default createStyles(({ spacing }) => ({
     paddingBottom: 44,
   },
   comparison: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedComparison: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
   wrappingText: { flex: 1 },
   stats: { marginTop: -30, marginHorizontal: spacing.lg },
   warning: { flexDirection: 'row', gap: 6 },

@@ -4,8 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import {
   Avatar,
   Card,
+  CARD_INSET,
+  estimateTextWidth,
   Figure,
-  Pill,
   SegmentBar,
   ShopStatusPill,
   StaleTheme,
@@ -13,73 +14,59 @@ import {
   Touchable,
 } from '../../../components';
 import { useFormat, useShop, useShopStatus } from '../../../hooks';
+import { useIsCompact } from '../../../theme';
+import { AlertPills } from './AlertPills';
 import useStyles from './styles';
 
-// Below this width the status pill leaves too little room for the name beside it.
-const MIN_WIDTH_FOR_ONE_LINE = 360;
-
-const createActivityAlert = (countField, type, appearance) => ({
-  countField,
-  appearance,
-  screen: 'Activities',
-  params: { type },
-});
-
-const ALERTS = [
-  createActivityAlert('itemCancelCount', 'item_cancel', { icon: 'close-circle', tone: 'error' }),
-  createActivityAlert('invoiceEditCount', 'invoice_edit', { icon: 'create', tone: 'warning' }),
-  createActivityAlert('invoiceDeleteCount', 'invoice_delete', { icon: 'trash', tone: 'error' }),
-  {
-    countField: 'lowStockCount',
-    appearance: { icon: 'cube', tone: 'warning' },
-    screen: 'Inventory',
-    params: { isLowOnly: true },
-  },
-];
+// The card's padding, the photo and the status pill. A longer name moves the pill under it.
+const NAME_INSET = CARD_INSET + 160;
+const MAX_NAME_LINE_COUNT = 2;
+const MIN_OCCUPANCY_WIDTH = 96;
 
 function CardHeader({ shop, description, onPress }) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_WIDTH_FOR_ONE_LINE;
+  const nameLineCount =
+    estimateTextWidth(shop.name, 'bodyStrong', fontScale) / (width - NAME_INSET);
+  const isCompact = useIsCompact() || nameLineCount > MAX_NAME_LINE_COUNT;
   const descriptionText = (
-    <Text variant="caption" color="textSecondary" style={isCompact && styles.names}>
+    <Text variant="caption" color="textSecondary">
       {description}
     </Text>
   );
+  // The pill keeps its position in the tree, so that its open sheet survives a change of layout.
   return (
-    <>
-      <View style={styles.header}>
-        <Touchable
-          onPress={onPress}
-          aria-label={`${shop.name}, ${description}`}
-          style={styles.identity}
-        >
-          <Avatar isSquare name={shop.name} photoUrl={shop.photoUrl} />
-          <View style={styles.names}>
-            <Text variant="bodyStrong">{shop.name}</Text>
-            {!isCompact && descriptionText}
-          </View>
-        </Touchable>
-        {!isCompact && <ShopStatusPill shopId={shop.id} />}
-      </View>
-      {isCompact && (
-        <View style={styles.statusLine}>
-          <ShopStatusPill shopId={shop.id} style={styles.compactPill} />
-          {descriptionText}
+    <View style={isCompact ? styles.stackedHeader : styles.header}>
+      <Touchable
+        onPress={onPress}
+        aria-label={`${shop.name}, ${description}`}
+        style={[styles.identity, !isCompact && styles.names]}
+      >
+        <Avatar isSquare name={shop.name} photoUrl={shop.photoUrl} />
+        <View style={styles.names}>
+          <Text variant="bodyStrong">{shop.name}</Text>
+          {!isCompact && descriptionText}
         </View>
-      )}
-    </>
+      </Touchable>
+      <View style={styles.statusLine}>
+        <ShopStatusPill shopId={shop.id} style={isCompact && styles.compactPill} />
+        {isCompact && descriptionText}
+      </View>
+    </View>
   );
 }
 
-function Occupancy({ shop: { occupiedTableCount, awaitingPaymentTableCount, tableCount } }) {
+function Occupancy({
+  shop: { occupiedTableCount, awaitingPaymentTableCount, tableCount },
+  isStacked,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
     <View
       accessible
       aria-label={t('chain.occupancy', { occupiedTableCount, tableCount })}
-      style={styles.occupancy}
+      style={isStacked ? styles.stackedOccupancy : styles.occupancy}
     >
       <Text color="textSecondary" align="right">
         <Text isTabular variant="bodyStrong">{`${occupiedTableCount}/${tableCount}`}</Text>{' '}
@@ -87,6 +74,7 @@ function Occupancy({ shop: { occupiedTableCount, awaitingPaymentTableCount, tabl
       </Text>
       <SegmentBar
         total={tableCount}
+        style={isStacked && styles.stackedBar}
         segments={[
           { value: occupiedTableCount - awaitingPaymentTableCount, color: 'chartPrimary' },
           { value: awaitingPaymentTableCount, color: 'chartOrange' },
@@ -100,16 +88,20 @@ function Figures({ shop, isPastDay }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDay, formatMoney } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const revenue = formatMoney(shop.revenue);
+  const freeWidth = width - CARD_INSET - estimateTextWidth(revenue, 'title', fontScale);
+  const isStacked = freeWidth < MIN_OCCUPANCY_WIDTH * fontScale;
   const invoices = t('shop.invoiceCount', { count: shop.invoiceCount });
   return (
-    <View style={styles.figures}>
+    <View style={isStacked ? styles.stackedFigures : styles.figures}>
       <View accessible>
-        <Figure variant="title" identity={shop.id} value={formatMoney(shop.revenue)} />
+        <Figure variant="title" identity={shop.id} value={revenue} />
         <Text variant="caption" color="textSecondary">
           {isPastDay ? `${invoices} · ${formatDay(shop.shiftDay)}` : invoices}
         </Text>
       </View>
-      <Occupancy shop={shop} />
+      <Occupancy shop={shop} isStacked={isStacked} />
     </View>
   );
 }
@@ -117,13 +109,11 @@ function Figures({ shop, isPastDay }) {
 /** `onOpen(shopId, screen, params)` opens one of the shop's tabs. */
 export const ShopCard = memo(function ShopCard({ shopId, onOpen }) {
   const styles = useStyles();
-  const { t } = useTranslation();
   const shop = useShop(shopId);
   const status = useShopStatus(shopId);
   if (!shop) return null;
 
   const openTables = () => onOpen(shopId, 'Tables');
-  const alerts = ALERTS.filter(({ countField }) => shop[countField] > 0);
   return (
     <StaleTheme isStale={status.isStale}>
       {/* Not a button itself: that would hide the buttons inside it from screen readers. */}
@@ -138,20 +128,7 @@ export const ShopCard = memo(function ShopCard({ shopId, onOpen }) {
         <Card style={styles.card}>
           <CardHeader shop={shop} description={status.description} onPress={openTables} />
           {shop.lastSyncAt !== null && <Figures shop={shop} isPastDay={status.isPastDay} />}
-          {alerts.length > 0 && (
-            <View style={styles.alerts}>
-              {alerts.map(({ countField, appearance, screen, params }) => (
-                <Pill
-                  key={countField}
-                  {...appearance}
-                  {...(status.isStale && { tone: 'neutral' })}
-                  label={t(`chain.alerts.${countField}`, { count: shop[countField] })}
-                  onPress={() => onOpen(shopId, screen, params)}
-                  style={styles.alert}
-                />
-              ))}
-            </View>
-          )}
+          <AlertPills shop={shop} isStale={status.isStale} onOpen={onOpen} />
         </Card>
       </Touchable>
     </StaleTheme>

@@ -1,15 +1,16 @@
 import { createStyles } from '../../../theme';
 
 export default createStyles(({ colors, radius, spacing, touchTarget }) => ({
-  picker: { marginTop: spacing.sm, marginBottom: spacing.xs },
+  picker: { marginTop: spacing.sm },
   fields: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
   field: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -20,5 +21,5 @@ export default createStyles(({ colors, radius, spacing, touchTarget }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  fieldTexts: { flex: 1 },
+  fieldTexts: { flexGrow: 1 },
 }));

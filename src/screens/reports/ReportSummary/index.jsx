@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../../components';
 import { useFormat, useServices, useShowNotice } from '../../../hooks';
+import { useIsLargeText } from '../../../theme';
 import { getChangeRatio } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 import { PaymentSplit } from '../../shop/PaymentSplit';
@@ -50,6 +51,7 @@ function RevenueCard({ report, today, createFile }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDayRange, formatMoney } = useFormat();
+  const isLargeText = useIsLargeText();
   const { from, to, days, revenue, previousRevenue } = report;
   const rangeLabel = formatDayRange(from, to);
   const changeRatio = getChangeRatio(revenue, previousRevenue);
@@ -71,7 +73,11 @@ function RevenueCard({ report, today, createFile }) {
       />
       <View style={styles.comparison}>
         <ChangePill ratio={changeRatio} />
-        <Text variant="caption" color="textSecondary" style={styles.comparisonText}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          style={[styles.comparisonText, isLargeText && styles.fullWidth]}
+        >
           {comparison}
         </Text>
       </View>

@@ -6,10 +6,13 @@ export default createStyles(({ spacing, touchTarget }) => ({
   share: { position: 'absolute', top: 0, right: 0 },
   comparison: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
     marginBottom: spacing.sm,
   },
-  comparisonText: { flexShrink: 1 },
+  comparisonText: { flexGrow: 1, flexBasis: 0 },
+  fullWidth: { flexBasis: '100%' },
   skeleton: { gap: spacing.md },
 }));

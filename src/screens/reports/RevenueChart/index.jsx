@@ -2,8 +2,9 @@ import maxBy from 'lodash/maxBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Text } from '../../../components';
+import { CARD_INSET, FittedText, IconButton, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
+import { useTheme } from '../../../theme';
 import { groupDays } from './groupDays';
 import { Plot } from './Plot';
 import useStyles from './styles';
@@ -37,6 +38,7 @@ export function RevenueChart({ days }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const { touchTarget } = useTheme();
   const { unit, bars } = useBars(days);
   const [selectedFrom, setSelectedFrom] = useState(null);
   const selectedBar = bars.find(({ from }) => from === selectedFrom) ?? maxBy(bars, 'revenue');
@@ -68,9 +70,9 @@ export function RevenueChart({ days }) {
             {selectedBar.period}
           </Text>
           <View style={styles.selectionFigures}>
-            <Text isTabular variant="bodyStrong">
+            <FittedText isTabular variant="bodyStrong" inset={CARD_INSET + 2 * touchTarget}>
               {formatMoney(selectedBar.revenue)}
-            </Text>
+            </FittedText>
             <Text variant="caption" color="textSecondary">
               {selectedBar.invoices}
             </Text>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen, Text, Touchable } from '../../../components';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { ActivityFeed } from '../ActivityFeed';
 import { ShopHeader } from '../ShopHeader';
 import { StaffSummary } from '../StaffSummary';
@@ -22,7 +23,12 @@ function ViewTabs({ value, onChange }) {
           onPress={() => onChange(view)}
           style={styles.tab}
         >
-          <Text variant={view === value ? 'bodyStrong' : 'body'} color="onHeader" align="center">
+          <Text
+            variant={view === value ? 'bodyStrong' : 'body'}
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            align="center"
+          >
             {t(`activities.views.${view}`)}
           </Text>
           {view === value && <View style={styles.indicator} />}

@@ -1,8 +1,13 @@
 import { createStyles } from '../../../theme';
 
-export default createStyles(({ colors, spacing, touchTarget }) => ({
-  // Cancels the header's padding, so that the indicator lies on its lower edge.
-  tabs: { flexDirection: 'row', marginVertical: -spacing.sm },
+export default createStyles(({ colors, radius, spacing, touchTarget }) => ({
+  // Cancels the header's padding, so that the indicator lies near its lower edge.
+  tabs: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginHorizontal: -spacing.sm,
+    marginVertical: -spacing.sm,
+  },
   tab: { flex: 1, minHeight: touchTarget, justifyContent: 'center' },
   indicator: {
     position: 'absolute',
@@ -10,8 +15,7 @@ export default createStyles(({ colors, spacing, touchTarget }) => ({
     left: spacing.xl,
     right: spacing.xl,
     height: 3,
-    borderTopLeftRadius: 3,
-    borderTopRightRadius: 3,
+    borderRadius: radius.pill,
     backgroundColor: colors.headerBar,
   },
 }));

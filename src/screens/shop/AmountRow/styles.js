@@ -5,7 +5,6 @@ export default createStyles(({ radius, spacing }) => ({
   label: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 88,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Figure, Pill, SegmentBar, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
+import { useIsLargeText } from '../../../theme';
 import { getStockLevel } from './stock';
 import useStyles from './styles';
 
@@ -16,13 +17,14 @@ export const StockRow = memo(function StockRow({ item }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const isLargeText = useIsLargeText();
   const { id, name, unit, onHand, minLevel } = item;
   const level = getStockLevel(item);
   const { tone, barColor } = LEVEL_APPEARANCES[level];
-  const formatQuantity = (quantity) => `${formatNumber(quantity)} ${unit}`.trim();
+  const formatQuantity = (quantity) => `${formatNumber(quantity)}\u00A0${unit}`.trim();
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.description}>
+    <View accessible style={[styles.row, !isLargeText && styles.columns]}>
+      <View style={[styles.description, !isLargeText && styles.column]}>
         <Text variant="bodyStrong">{name}</Text>
         {/* The minimum lies at the middle of the bar. */}
         <SegmentBar total={2 * minLevel} segments={[{ value: onHand, color: barColor }]} />
@@ -30,7 +32,7 @@ export const StockRow = memo(function StockRow({ item }) {
           {t('inventory.minimum', { quantity: formatQuantity(minLevel) })}
         </Text>
       </View>
-      <View style={styles.quantity}>
+      <View style={isLargeText ? styles.stackedQuantity : styles.quantity}>
         <Figure
           identity={id}
           variant="bodyStrong"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Divider, Icon, ListRow, Text } from '../../../components';
+import { Card, Divider, FittedText, Icon, ListRow, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { joinDetails } from '../../../utils/text';
 import { ACTIVITY_APPEARANCES } from '../appearances';
@@ -14,13 +14,13 @@ function ChangeRow({ label, before, after }) {
     <View accessible aria-label={t('invoice.history.change', { label, before, after })}>
       <Text variant="label">{label}</Text>
       <View style={styles.change}>
-        <Text isTabular variant="caption" color="textSecondary" style={styles.changeValue}>
+        <FittedText isTabular variant="caption" color="textSecondary" style={styles.changeValue}>
           {before}
-        </Text>
+        </FittedText>
         <Icon name="arrow-forward" size={13} color="textSecondary" />
-        <Text isTabular variant="label" color="primary" style={styles.changeValue}>
+        <FittedText isTabular variant="label" color="primary" style={styles.changeValue}>
           {after}
-        </Text>
+        </FittedText>
       </View>
     </View>
   );

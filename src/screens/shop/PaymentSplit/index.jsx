@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentBar } from '../../../components';
 import { useFormat } from '../../../hooks';
+import { useIsCompact } from '../../../theme';
 import { AmountRow } from '../AmountRow';
 import { PAYMENT_METHOD_APPEARANCES } from '../appearances';
 import useStyles from './styles';
@@ -13,6 +14,7 @@ export function PaymentSplit({ revenue, byMethod }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
+  const size = useIsCompact() ? 'small' : 'medium';
   const methods = Object.entries(byMethod).map(([method, value]) => ({
     method,
     value,
@@ -26,6 +28,7 @@ export function PaymentSplit({ revenue, byMethod }) {
       {segments.map(({ method, value, color }) => (
         <AmountRow
           key={method}
+          size={size}
           dotColor={color}
           label={t(`shop.methods.${method}`)}
           detail={revenue > 0 && value > 0 && formatPercent(value / revenue)}
@@ -34,6 +37,7 @@ export function PaymentSplit({ revenue, byMethod }) {
       ))}
       {unmatchedAmount !== 0 && (
         <AmountRow
+          size={size}
           dotColor="error"
           color="error"
           label={t(unmatchedAmount > 0 ? 'shop.underpaid' : 'shop.overpaid')}

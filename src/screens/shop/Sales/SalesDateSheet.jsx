@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, ListRow, Sheet } from '../../../components';
+import { Card, ListRow, RadioRow, Sheet } from '../../../components';
 import { useFormat, useShop } from '../../../hooks';
 
 /** Offers the calendar dates that the shift day spans. `onChange(null)` is the whole shift day. */
@@ -25,13 +25,11 @@ export function SalesDateSheet({ shopId, sales, onChange, onOpenReports, onDismi
     <Sheet isVisible title={t('sales.dates.title')} onDismiss={onDismiss}>
       <Card isList role="radiogroup" aria-label={t('sales.dates.title')}>
         {options.map(({ date, ...texts }, index) => (
-          <ListRow
+          <RadioRow
             key={date}
             {...texts}
-            role="radio"
-            aria-checked={date === sales.date}
+            isSelected={date === sales.date}
             hasDivider={index > 0}
-            trailing={date === sales.date && <Icon name="checkmark" color="primary" />}
             onPress={() => onChange(date)}
           />
         ))}

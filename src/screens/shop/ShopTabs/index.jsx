@@ -29,7 +29,7 @@ const TABS = [
 export function ShopTabs({ route }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, spacing } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
@@ -43,7 +43,7 @@ export function ShopTabs({ route }) {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: [styles.label, isNarrow && styles.narrowLabel],
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingHorizontal: spacing.xs },
       }}
     >
       {TABS.map(({ name, component, icon, labelKey }) => (
