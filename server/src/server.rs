@@ -12,6 +12,8 @@ use crate::auth::password::PasswordHasher;
 use crate::auth::session::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::database::{Database, ensure_migrated};
+use crate::http;
 use crate::ingest::queue::{self, IngestQueue};
 use crate::mail::smtp::SmtpSender;
 use crate::notifications::gorush::create_push_sender;
@@ -19,7 +21,6 @@ use crate::photos::storage::PhotoStorage;
 use crate::rate_limit::RateLimiter;
 use crate::realtime::Realtime;
 use crate::state::{AppState, Services};
-use crate::{database, http};
 
 /// Large enough for every phone to reconnect at once after a restart.
 const LISTEN_BACKLOG: u32 = 8192;
@@ -35,14 +36,13 @@ pub struct Server {
 
 impl Server {
     pub async fn bind(config: Config, clock: Arc<dyn Clock>) -> Result<Self> {
-        let database =
-            database::connect_pool(&config.database_url, config.database_pool_size).await?;
-        database::ensure_migrated(&database).await?;
+        let database = Database::connect(&config.database_url, config.database_pool_size).await?;
+        ensure_migrated(&database).await?;
         let listener = bind_listener(config.bind_address)
             .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
 
         let ingest_database =
-            database::connect_pool(&config.database_url, queue::CONNECTION_COUNT).await?;
+            Database::connect(&config.database_url, queue::CONNECTION_COUNT).await?;
         let (ingest_queue, ingest_receiver) = IngestQueue::new();
         let (realtime, socket_routes, realtime_queues) = Realtime::new();
         let state = Arc::new(Services {

@@ -1,11 +1,10 @@
 use std::sync::Arc;
 
-use sea_orm::DatabaseConnection;
-
 use crate::auth::password::PasswordHasher;
 use crate::auth::session::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::database::Database;
 use crate::ingest::queue::IngestQueue;
 use crate::mail::smtp::SmtpSender;
 use crate::notifications::sender::PushSender;
@@ -19,7 +18,7 @@ pub type AppState = Arc<Services>;
 pub struct Services {
     pub config: Config,
     pub clock: Arc<dyn Clock>,
-    pub database: DatabaseConnection,
+    pub database: Database,
     pub token_keys: TokenKeys,
     pub password_hasher: PasswordHasher,
     pub photo_storage: PhotoStorage,

@@ -5,6 +5,8 @@ use sea_orm_migration::prelude::*;
 mod m20270110_000001_accounts_and_shops;
 mod m20270110_000002_shop_records;
 mod m20270110_000003_account_services;
+mod m20270110_000004_minimum_shift_day;
+mod m20270110_000005_invitations_by_shop;
 
 pub use sea_orm_migration::MigratorTrait;
 
@@ -16,6 +18,8 @@ impl MigratorTrait for Migrator {
             Box::new(m20270110_000001_accounts_and_shops::Migration),
             Box::new(m20270110_000002_shop_records::Migration),
             Box::new(m20270110_000003_account_services::Migration),
+            Box::new(m20270110_000004_minimum_shift_day::Migration),
+            Box::new(m20270110_000005_invitations_by_shop::Migration),
         ]
     }
 }

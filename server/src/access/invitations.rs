@@ -53,18 +53,19 @@ pub struct Invitation {
     expires_at: DateTime<Utc>,
 }
 
-/// Newest first. An invitation with no shop left has lapsed, and is omitted.
+/// The invitations to the shops that `owner_id` owns, whoever sent them, newest first. Each lists
+/// only those shops.
 pub async fn load_pending_invitations(
     connection: &impl ConnectionTrait,
-    inviter_id: Uuid,
+    owner_id: Uuid,
     now: DateTime<Utc>,
 ) -> Result<Vec<Invitation>, DbErr> {
     let sql = "
         SELECT id, email, expires_at, array_agg(shop_id ORDER BY shop_id) AS shop_ids
-        FROM invitation JOIN invitation_shop ON invitation_id = id
-        WHERE invitation.inviter_id = $1 AND expires_at >= $2
+        FROM shop_access JOIN invitation_shop USING (shop_id) JOIN invitation ON id = invitation_id
+        WHERE account_id = $1 AND role = 'owner' AND expires_at >= $2
         GROUP BY id ORDER BY expires_at DESC, email";
-    Invitation::find_by_statement(build_statement(sql, [inviter_id.into(), now.into()]))
+    Invitation::find_by_statement(build_statement(sql, [owner_id.into(), now.into()]))
         .all(connection)
         .await
 }
@@ -79,7 +80,7 @@ pub struct InvitationRequest {
 
 /// Mails a single-use code that is valid for 7 days.
 ///
-/// It replaces the account's pending invitations to that address whose shops it includes.
+/// It replaces the pending invitations to that address whose shops it includes.
 #[utoipa::path(post, path = "/v1/invitations", tag = "access", request_body = InvitationRequest,
     responses((status = OK, body = Invitation)))]
 pub async fn create_invitation(
@@ -134,9 +135,7 @@ async fn save_invitation(
                 .iter()
                 .all(|id| invitation.shop_ids.contains(id))
         {
-            invitation::Entity::delete_by_id(earlier.id)
-                .exec(transaction)
-                .await?;
+            withdraw_invitation(transaction, earlier.id, inviter_id).await?;
         }
     }
     let row = invitation::Model {
@@ -163,13 +162,27 @@ async fn save_invitation(
     Ok(())
 }
 
+/// Removes the shops of `owner_id` from the invitation and returns their number. An invitation
+/// with no shop left has lapsed.
+async fn withdraw_invitation(
+    transaction: &DatabaseTransaction,
+    invitation_id: Uuid,
+    owner_id: Uuid,
+) -> Result<u64, DbErr> {
+    let sql = "
+        DELETE FROM invitation_shop WHERE invitation_id = $1
+        AND shop_id IN (SELECT shop_id FROM shop_access WHERE account_id = $2 AND role = 'owner')";
+    let statement = build_statement(sql, [invitation_id.into(), owner_id.into()]);
+    Ok(transaction.execute_raw(statement).await?.rows_affected())
+}
+
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Path)]
 pub struct InvitationPath {
     id: Uuid,
 }
 
-/// Cancels an invitation that the account sent.
+/// Cancels an invitation for the shops that the account owns, whoever sent it.
 #[utoipa::path(delete, path = "/v1/invitations/{id}", tag = "access", params(InvitationPath),
     responses((status = NO_CONTENT)))]
 pub async fn cancel_invitation(
@@ -178,13 +191,9 @@ pub async fn cancel_invitation(
     Path(path): Path<InvitationPath>,
 ) -> ApiResult<StatusCode> {
     let transaction = begin_access_change(&state.database).await?;
-    let deletion = invitation::Entity::delete_many()
-        .filter(Column::Id.eq(path.id))
-        .filter(Column::InviterId.eq(session.account_id))
-        .exec(&transaction)
-        .await?;
+    let shop_count = withdraw_invitation(&transaction, path.id, session.account_id).await?;
     transaction.commit().await?;
-    match deletion.rows_affected {
+    match shop_count {
         0 => Err(ApiError::not_found("invitation")),
         _ => Ok(StatusCode::NO_CONTENT),
     }
@@ -206,7 +215,7 @@ pub async fn accept_invitation(
     JsonBody(request): JsonBody<CodeRequest>,
 ) -> ApiResult<Json<AcceptedInvitation>> {
     let counters = build_failed_code_counters(session, address);
-    let attempt = redeem_code(&state, session, normalize_code(&request.code));
+    let attempt = redeem_invitation_code(&state, session, normalize_code(&request.code));
     let shop_ids = state
         .rate_limiter
         .limit_failures(&counters, state.clock.now(), attempt)
@@ -214,7 +223,7 @@ pub async fn accept_invitation(
     Ok(Json(AcceptedInvitation { shop_ids }))
 }
 
-async fn redeem_code(
+async fn redeem_invitation_code(
     state: &AppState,
     session: Session,
     code: String,

@@ -2,10 +2,10 @@
 
 use std::collections::BTreeSet;
 
-use sea_orm::{ConnectionTrait, DatabaseConnection, DatabaseTransaction, DbErr, TransactionTrait};
+use sea_orm::{ConnectionTrait, DatabaseTransaction, DbErr};
 use uuid::Uuid;
 
-use crate::database::build_statement;
+use crate::database::{Database, build_statement};
 use crate::entities::shop_access::{self, Role};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
@@ -15,9 +15,7 @@ const ACCESS_LOCK_KEY: i64 = 0x4143_4345_5353;
 ///
 /// Such changes are rare and short, so one lock serializes them across instances. Reads and
 /// ingest never wait for it.
-pub async fn begin_access_change(
-    database: &DatabaseConnection,
-) -> Result<DatabaseTransaction, DbErr> {
+pub async fn begin_access_change(database: &Database) -> Result<DatabaseTransaction, DbErr> {
     let transaction = database.begin().await?;
     // The timeouts bound how long a stalled instance can hold the lock or others wait for it.
     let sql = format!(

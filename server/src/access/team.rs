@@ -25,7 +25,7 @@ use crate::state::AppState;
 pub struct Team {
     /// Everyone on the shops that the account owns, itself included, by name.
     people: Vec<Person>,
-    /// The pending invitations that the account sent.
+    /// The pending invitations to those shops.
     invitations: Vec<Invitation>,
 }
 

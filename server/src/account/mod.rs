@@ -2,6 +2,7 @@
 
 pub mod password_change;
 mod routes;
+pub mod schemas;
 
 use sea_orm::{ActiveModelTrait, DbErr, EntityTrait, Unchanged};
 

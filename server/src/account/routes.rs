@@ -9,10 +9,10 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::password_change::replace_password;
+use super::schemas::Account;
 use super::{load_account, save_account};
 use crate::access::ownership::{begin_access_change, ensure_other_owner};
 use crate::auth::fields::{DisplayName, NewPassword, Password};
-use crate::auth::routes::Account;
 use crate::auth::session::Session;
 use crate::entities::account::{self, Language};
 use crate::error::{ApiError, ApiResult, ErrorCode};

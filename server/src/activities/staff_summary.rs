@@ -14,14 +14,17 @@ use crate::http::extract::Query;
 use crate::reports::day_range::{DayRange, OptionalRangeQuery};
 use crate::state::AppState;
 
-/// The column prefix of each group in `StaffTotals`, and the activities that it counts.
-const GROUPS: [(&str, &str); 3] = [
+/// The column prefix of each category in `StaffTotals`, and the activities that it counts.
+const CATEGORY_CONDITIONS: [(&str, &str); 3] = [
     ("cancelled", "activity_type = 'item_cancel'"),
     (
         "edit_reduction",
         "activity_type = 'invoice_edit' AND amount < 0",
     ),
-    ("deleted", "activity_type = 'invoice_delete'"),
+    (
+        "deleted",
+        "activity_type = 'invoice_delete' AND amount >= 0",
+    ),
 ];
 
 /// Amounts are positive.
@@ -34,6 +37,7 @@ struct StaffTotals {
     /// Only edits that lowered an invoice's total.
     edit_reduction_amount: i64,
     edit_reduction_count: i64,
+    /// Without deleted refunds, which raise revenue.
     deleted_amount: i64,
     deleted_count: i64,
     total_amount: i64,
@@ -68,7 +72,9 @@ pub async fn get_staff_summary(
         authorized.require_reporting()?;
     }
 
-    let is_counted = GROUPS.map(|(_, condition)| condition).join(" OR ");
+    let is_counted = CATEGORY_CONDITIONS
+        .map(|(_, condition)| condition)
+        .join(" OR ");
     let mut select = activity::Entity::find()
         .select_only()
         .column(Column::StaffName)
@@ -81,7 +87,7 @@ pub async fn get_staff_summary(
         .filter(Expr::cust(TIME_INDEX_PREDICATE))
         .filter(Expr::cust(format!("({is_counted})")))
         .group_by(Column::StaffName);
-    for (prefix, condition) in GROUPS {
+    for (prefix, condition) in CATEGORY_CONDITIONS {
         let amount = format!("coalesce(sum(abs(amount)) FILTER (WHERE {condition}), 0)::bigint");
         select = select
             .column_as(Expr::cust(amount), format!("{prefix}_amount"))

@@ -12,7 +12,7 @@ pub struct PasswordHasher {
 }
 
 impl Default for PasswordHasher {
-    /// Uses at most half of the cores, so that a flood of sign-ins leaves room for ingest.
+    /// Uses at most half of the cores, so that many concurrent sign-ins do not starve ingest.
     fn default() -> Self {
         let core_count = std::thread::available_parallelism().map_or(1, usize::from);
         Self {

@@ -1,10 +1,9 @@
 use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
-use chrono::{DateTime, TimeDelta, Utc};
+use chrono::TimeDelta;
 use sea_orm::{
     ActiveModelTrait, ColumnTrait, EntityTrait, IntoActiveModel, QueryFilter, QuerySelect, SqlErr,
-    TransactionTrait,
 };
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -14,6 +13,7 @@ use uuid::Uuid;
 
 use super::fields::{DisplayName, Email, NewPassword, Password};
 use super::session::{Session, create_session};
+use crate::account::schemas::Account;
 use crate::entities::account::{self, Language};
 use crate::entities::session;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -44,32 +44,6 @@ pub fn build_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(register))
         .routes(routes!(sign_in))
         .routes(routes!(sign_out))
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct Account {
-    id: Uuid,
-    email: String,
-    display_name: String,
-    photo_url: Option<String>,
-    language: Language,
-    created_at: DateTime<Utc>,
-}
-
-impl From<account::Model> for Account {
-    fn from(account: account::Model) -> Self {
-        Self {
-            id: account.id,
-            email: account.email,
-            display_name: account.display_name,
-            photo_url: account
-                .photo_name
-                .map(|name| format!("/v1/account/photos/{name}")),
-            language: account.language,
-            created_at: account.created_at,
-        }
-    }
 }
 
 #[derive(Serialize, ToSchema)]
@@ -173,8 +147,7 @@ async fn sign_in(
 }
 
 async fn verify_credentials(state: &AppState, request: SignInRequest) -> ApiResult<account::Model> {
-    let account = account::Entity::find()
-        .filter(account::Column::Email.eq(request.email.0))
+    let account = account::Entity::find_by_email(&request.email.0)
         .one(&state.database)
         .await?;
     let stored_hash = account

@@ -6,11 +6,11 @@ use std::sync::Arc;
 
 use anyhow::Result;
 use clap::{Parser, Subcommand};
-use sea_orm::DatabaseConnection;
 use tokio::signal::unix::{SignalKind, signal};
 
 use crate::clock::SystemClock;
 use crate::config::{Config, Environment};
+use crate::database::Database;
 use crate::server::Server;
 use crate::{database, http, jobs};
 
@@ -55,8 +55,8 @@ impl Cli {
     }
 }
 
-async fn connect_database(environment: &Environment) -> Result<DatabaseConnection> {
-    database::connect_pool(&environment.parse_database_url()?, 1).await
+async fn connect_database(environment: &Environment) -> Result<Database> {
+    Database::connect(&environment.parse_database_url()?, 1).await
 }
 
 async fn run_server(config: Config) -> Result<()> {

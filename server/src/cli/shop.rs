@@ -3,7 +3,7 @@
 use anyhow::{Context, Result, bail, ensure};
 use chrono_tz::Tz;
 use clap::{ArgAction, Subcommand};
-use sea_orm::{ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder};
+use sea_orm::EntityTrait;
 use serde::Serialize;
 use uuid::Uuid;
 
@@ -11,9 +11,10 @@ use crate::access::grants::{find_owner_access, load_accesses, revoke_access};
 use crate::access::ownership::begin_access_change;
 use crate::auth::fields::Email;
 use crate::clock::{Clock, SystemClock};
-use crate::entities::{account, rejected_change, shop};
+use crate::database::Database;
+use crate::entities::{account, shop};
 use crate::ingest::changes::ShopName;
-use crate::shops::provisioning;
+use crate::shops::{provisioning, recovery};
 
 #[derive(Subcommand)]
 pub enum ShopCommand {
@@ -46,6 +47,15 @@ pub enum ShopCommand {
     },
     /// Print the changes of a shop that were rejected and not corrected since
     RejectedChanges { shop_id: Uuid },
+    /// Discard a shop's rejected changes, which ends the owner's warning about them
+    ClearRejectedChanges { shop_id: Uuid },
+    /// Delete a shop's tables, inventory and members, for its software to send again
+    ClearState {
+        shop_id: Uuid,
+        /// Confirm the deletion, which cannot be undone
+        #[arg(long)]
+        yes: bool,
+    },
     /// Delete a shop with all of its data
     Delete {
         shop_id: Uuid,
@@ -56,7 +66,7 @@ pub enum ShopCommand {
 }
 
 impl ShopCommand {
-    pub async fn run(self, database: &DatabaseConnection) -> Result<()> {
+    pub async fn run(self, database: &Database) -> Result<()> {
         match self {
             Self::Create {
                 name,
@@ -83,10 +93,20 @@ impl ShopCommand {
             }
             Self::RejectedChanges { shop_id } => {
                 let shop = load_shop(database, shop_id).await?;
-                let rejected_changes = rejected_change::Entity::find()
-                    .filter(rejected_change::Column::ShopId.eq(shop.id))
-                    .order_by_desc(rejected_change::Column::RejectedAt);
-                print_json(rejected_changes.all(database).await?)
+                print_json(provisioning::list_rejected_changes(database, shop.id).await?)
+            }
+            Self::ClearRejectedChanges { shop_id } => {
+                let shop = load_shop(database, shop_id).await?;
+                Ok(recovery::clear_rejected_changes(database, shop.id).await?)
+            }
+            Self::ClearState { shop_id, yes } => {
+                let shop = load_shop(database, shop_id).await?;
+                ensure!(
+                    yes,
+                    "this deletes the tables, inventory and members of {:?}: repeat with --yes",
+                    shop.name
+                );
+                Ok(recovery::clear_state(database, &shop, SystemClock.now()).await?)
             }
             Self::Delete { shop_id, yes } => {
                 let shop = load_shop(database, shop_id).await?;
@@ -102,19 +122,14 @@ impl ShopCommand {
     }
 }
 
-async fn load_shop(database: &DatabaseConnection, shop_id: Uuid) -> Result<shop::Model> {
+async fn load_shop(database: &Database, shop_id: Uuid) -> Result<shop::Model> {
     let shop = shop::Entity::find_by_id(shop_id).one(database).await?;
     shop.with_context(|| format!("no shop has the id {shop_id}"))
 }
 
-async fn remove_owner(
-    database: &DatabaseConnection,
-    shop: &shop::Model,
-    Email(email): Email,
-) -> Result<()> {
+async fn remove_owner(database: &Database, shop: &shop::Model, Email(email): Email) -> Result<()> {
     let transaction = begin_access_change(database).await?;
-    let account = account::Entity::find()
-        .filter(account::Column::Email.eq(&email))
+    let account = account::Entity::find_by_email(&email)
         .one(&transaction)
         .await?
         .with_context(|| format!("no account has the e-mail {email}"))?;

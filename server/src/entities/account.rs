@@ -16,6 +16,12 @@ pub struct Model {
     pub created_at: DateTimeUtc,
 }
 
+impl Entity {
+    pub fn find_by_email(email: &str) -> Select<Self> {
+        Self::find().filter(Column::Email.eq(email))
+    }
+}
+
 #[derive(
     Clone,
     Copy,

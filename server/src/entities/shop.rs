@@ -13,6 +13,8 @@ pub struct Model {
     pub name: String,
     pub timezone: Timezone,
     pub shift_day_start_time: Time,
+    #[sea_orm(column_type = "JsonBinary")]
+    pub minimum_shift_day: Option<MinimumShiftDay>,
     pub reporting_enabled: bool,
     pub photo_name: Option<String>,
     pub agent_key_hash: String,
@@ -52,6 +54,16 @@ impl std::fmt::Display for Timezone {
     fn fmt(&self, formatter: &mut std::fmt::Formatter<'_>) -> std::fmt::Result {
         formatter.write_str(self.0.name())
     }
+}
+
+/// Keeps a day on which the shop has traded current when a new timezone or start time would make
+/// the day before current again.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, FromJsonQueryResult)]
+#[serde(rename_all = "camelCase")]
+pub struct MinimumShiftDay {
+    pub day: Date,
+    /// The shop time of the change of settings. Earlier times have no minimum.
+    pub applies_from: DateTimeUtc,
 }
 
 /// What is needed to recognize a retry of the last batch and to repeat its response.

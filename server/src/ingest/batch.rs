@@ -4,7 +4,7 @@ use std::collections::BTreeSet;
 
 use chrono::{DateTime, NaiveDate, Utc};
 
-use super::changes::{Change, ShopRecord};
+use super::changes::Change;
 use super::load::StoredRecords;
 use super::parse::{ParsedChange, ParsedChanges, Rejection};
 use super::record_set::RecordSet;
@@ -161,14 +161,6 @@ impl Batch {
             }
         }
         Ok(Outcome::Accepted)
-    }
-
-    fn apply_shop(&mut self, record: ShopRecord) {
-        self.shop.name = record.name.0;
-        self.shop.timezone = shop::Timezone(record.timezone);
-        if let Some(start_time) = record.shift_day_start_time {
-            self.shop.shift_day_start_time = start_time.0;
-        }
     }
 
     fn record_rejection(&mut self, index: usize, change: &ParsedChange, rejection: Rejection) {

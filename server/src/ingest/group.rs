@@ -1,22 +1,17 @@
 //! One attempt to apply a group of batches.
 
 use std::collections::HashSet;
-use std::time::Duration;
-
-use sea_orm::DatabaseConnection;
 
 use super::batch::{Batch, SyncMetadata};
 use super::events::build_event;
 use super::load::load_records;
 use super::parse::ParsedChanges;
 use super::save::save_batches;
-use crate::database::run_with_timeout;
+use crate::database::Database;
 use crate::entities::rejected_change::RejectedChange;
 use crate::entities::shop;
 use crate::error::ApiResult;
 use crate::state::AppState;
-
-const STATEMENT_TIMEOUT: Duration = Duration::from_secs(15);
 
 /// A parsed sync request.
 pub struct Submission {
@@ -37,11 +32,10 @@ pub enum Attempt {
 /// Returns one attempt for each submission, in the same order.
 pub async fn attempt_group(
     state: &AppState,
-    database: &DatabaseConnection,
+    database: &Database,
     submissions: &[&Submission],
 ) -> ApiResult<Vec<Attempt>> {
-    let loaded_shops =
-        run_with_timeout(STATEMENT_TIMEOUT, load_records(database, submissions)).await?;
+    let loaded_shops = load_records(database, submissions).await?;
 
     let (mut attempts, mut indexed_batches, mut shop_ids) =
         (Vec::new(), Vec::new(), HashSet::new());
@@ -65,8 +59,7 @@ pub async fn attempt_group(
     }
 
     let batches: Vec<_> = indexed_batches.iter().map(|(_, batch)| batch).collect();
-    let saved_shop_ids =
-        run_with_timeout(STATEMENT_TIMEOUT, save_batches(state, database, &batches)).await?;
+    let saved_shop_ids = save_batches(state, database, &batches).await?;
     for (index, batch) in indexed_batches {
         if saved_shop_ids.contains(&batch.shop.id) {
             state.realtime.publish_event(build_event(&batch));

@@ -1,56 +1,34 @@
 //! Reads, in one statement, the shop of each batch and every stored record that it can affect.
 
 use std::collections::BTreeSet;
-use std::sync::LazyLock;
 
 use chrono::{NaiveDate, TimeDelta};
-use sea_orm::{ConnectionTrait, DatabaseConnection, DbErr, FromJsonQueryResult};
+use sea_orm::{ConnectionTrait, DbErr, FromJsonQueryResult};
 use serde::{Deserialize, Serialize};
 
 use super::changes::Change;
 use super::group::Submission;
-use crate::database::{build_lookup_sql, build_statement, encode_json};
+use crate::database::{Database, build_lookup_sql, build_statement, encode_json};
 use crate::entities::{
     activity, daily_report, dining_table, inventory_item, invoice, shop, table_session,
 };
 use crate::shops::shop_clock::list_possible_shift_days;
 
-static LOAD_SQL: LazyLock<String> = LazyLock::new(|| {
-    let select_records = |table, key_column, keys| {
-        format!(
-            "(SELECT array_agg({table}) FROM {})",
-            build_lookup_sql(table, "shop.id", key_column, keys)
-        )
-    };
-    let sessions = select_records("table_session", "id", "affected.session_ids");
-    let invoices = select_records("invoice", "id", "request.invoice_ids");
-    let activities = select_records("activity", "id", "request.activity_ids");
-    let inventory_items = select_records("inventory_item", "id", "request.inventory_item_ids");
-    let daily_reports = select_records("daily_report", "day", "request.days");
-    format!(
-        "SELECT (
-             SELECT to_json(stored) FROM (
-                 SELECT shop, {sessions} AS sessions, {invoices} AS invoices, {activities} AS activities,
-                        {inventory_items} AS inventory_items, {daily_reports} AS daily_reports,
-                        (SELECT array_agg(dining_table) FROM dining_table
-                         WHERE request.table_ids <> '{{}}' AND shop_id = shop.id
-                           AND (id = ANY (request.table_ids) OR session_id = ANY (affected.session_ids))
-                        ) AS tables,
-                        (SELECT array_agg(id) FROM rejected_change
-                         WHERE shop_id = shop.id AND id = ANY (request.record_keys)
-                        ) AS rejected_record_keys
-                 FROM shop, LATERAL (
-                     SELECT request.session_ids || array_agg(session_id) AS session_ids FROM dining_table
-                     WHERE shop_id = shop.id AND id = ANY (request.table_ids) AND session_id IS NOT NULL
-                 ) affected
-                 WHERE agent_key_hash = request.agent_key_hash
-             ) stored
-         )
-         FROM jsonb_to_recordset($1::text::jsonb) AS request (
-             agent_key_hash text, table_ids text[], session_ids text[], invoice_ids text[],
-             activity_ids text[], inventory_item_ids text[], days date[], record_keys text[])"
-    )
-});
+const REJECTED_KEYS_COLUMN: &str = "
+    (SELECT array_agg(id) FROM rejected_change WHERE shop_id = shop.id AND id = ANY (request.record_keys)
+    ) AS rejected_record_keys";
+
+const AFFECTED_SESSIONS_SOURCE: &str = "
+    LATERAL (
+        SELECT request.session_ids || array_agg(session_id) AS session_ids FROM dining_table
+        WHERE shop_id = shop.id AND id = ANY (request.table_ids) AND session_id IS NOT NULL
+    ) affected";
+
+const TABLES_COLUMN: &str = "
+    (SELECT array_agg(dining_table) FROM dining_table
+     WHERE request.table_ids <> '{}' AND shop_id = shop.id
+       AND (id = ANY (request.table_ids) OR session_id = ANY (affected.session_ids))
+    ) AS tables";
 
 /// A list is `None` when it is empty.
 #[derive(Serialize, Deserialize, FromJsonQueryResult)]
@@ -82,7 +60,7 @@ struct RecordRequest<'a> {
 
 /// Returns one entry for each submission, in the same order: `None` if no shop has its key.
 pub async fn load_records(
-    database: &DatabaseConnection,
+    database: &Database,
     submissions: &[&Submission],
 ) -> Result<Vec<Option<StoredRecords>>, DbErr> {
     let requests: Vec<_> = submissions
@@ -90,9 +68,58 @@ pub async fn load_records(
         .map(|submission| build_request(submission))
         .collect();
     let rows = database
-        .query_all_raw(build_statement(LOAD_SQL.as_str(), [encode_json(&requests)]))
+        .query_all_raw(build_statement(
+            build_sql(&requests),
+            [encode_json(&requests)],
+        ))
         .await?;
     rows.iter().map(|row| row.try_get_by_index(0)).collect()
+}
+
+/// Reads only the kinds of record that `requests` name, because PostgreSQL pays for setting up
+/// each subquery even when it has no keys.
+fn build_sql(requests: &[RecordRequest]) -> String {
+    let is_requested = |count_keys: fn(&RecordRequest) -> usize| {
+        requests.iter().any(|request| count_keys(request) > 0)
+    };
+    let select_records = |table, key_column, keys| {
+        let records = build_lookup_sql(table, "shop.id", key_column, keys);
+        format!("(SELECT array_agg({table}) FROM {records})")
+    };
+
+    let mut columns = vec!["shop".to_owned(), REJECTED_KEYS_COLUMN.to_owned()];
+    let mut sources = vec!["shop"];
+    if is_requested(|request| request.table_ids.len()) {
+        sources.push(AFFECTED_SESSIONS_SOURCE);
+        columns.push(TABLES_COLUMN.to_owned());
+        columns
+            .push(select_records("table_session", "id", "affected.session_ids") + " AS sessions");
+    }
+    if is_requested(|request| request.invoice_ids.len()) {
+        columns.push(select_records("invoice", "id", "request.invoice_ids") + " AS invoices");
+    }
+    if is_requested(|request| request.activity_ids.len()) {
+        columns.push(select_records("activity", "id", "request.activity_ids") + " AS activities");
+    }
+    if is_requested(|request| request.inventory_item_ids.len()) {
+        let items = select_records("inventory_item", "id", "request.inventory_item_ids");
+        columns.push(items + " AS inventory_items");
+    }
+    if is_requested(|request| request.days.len()) {
+        columns.push(select_records("daily_report", "day", "request.days") + " AS daily_reports");
+    }
+    format!(
+        "SELECT (
+             SELECT to_json(stored) FROM (
+                 SELECT {} FROM {} WHERE agent_key_hash = request.agent_key_hash
+             ) stored
+         )
+         FROM jsonb_to_recordset($1::text::jsonb) AS request (
+             agent_key_hash text, table_ids text[], session_ids text[], invoice_ids text[],
+             activity_ids text[], inventory_item_ids text[], days date[], record_keys text[])",
+        columns.join(", "),
+        sources.join(", "),
+    )
 }
 
 fn build_request(submission: &Submission) -> RecordRequest<'_> {
@@ -105,6 +132,7 @@ fn build_request(submission: &Submission) -> RecordRequest<'_> {
     for change in &submission.parsed.changes {
         request.record_keys.push(&change.record_key);
         match &change.result {
+            Ok(Change::Shop(_)) => request.days.extend(list_possible_shift_days(shop_time)),
             Ok(Change::Table(table)) => {
                 request.table_ids.push(&table.id.0);
                 request
@@ -130,8 +158,7 @@ fn build_request(submission: &Submission) -> RecordRequest<'_> {
             Ok(Change::InventoryItem(item)) => request.inventory_item_ids.push(&item.id.0),
             // These overwrite or delete a row whatever it held.
             Ok(
-                Change::Shop(_)
-                | Change::Member(_)
+                Change::Member(_)
                 | Change::MemberTransaction(_)
                 | Change::InventoryItemRemoval(_)
                 | Change::MemberRemoval(_)

@@ -10,6 +10,7 @@ mod apply_activity;
 mod apply_inventory;
 mod apply_invoice;
 mod apply_member;
+mod apply_shop;
 mod apply_table;
 mod batch;
 pub mod changes;

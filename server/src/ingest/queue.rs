@@ -4,11 +4,11 @@
 
 use std::sync::Arc;
 
-use sea_orm::DatabaseConnection;
 use tokio::sync::{mpsc, oneshot};
 use tokio::task::JoinSet;
 
 use super::group::{Attempt, Submission, attempt_group};
+use crate::database::Database;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
 
@@ -44,11 +44,7 @@ impl IngestQueue {
     }
 }
 
-pub async fn run_groups(
-    state: AppState,
-    database: DatabaseConnection,
-    mut receiver: mpsc::Receiver<Job>,
-) {
+pub async fn run_groups(state: AppState, database: Database, mut receiver: mpsc::Receiver<Job>) {
     let mut running_groups = JoinSet::new();
     while let Some(first_job) = receiver.recv().await {
         if running_groups.len() == CONNECTION_COUNT as usize {
@@ -66,7 +62,7 @@ pub async fn run_groups(
     }
 }
 
-async fn run_group(state: AppState, database: DatabaseConnection, jobs: Vec<Job>) {
+async fn run_group(state: AppState, database: Database, jobs: Vec<Job>) {
     let submissions: Vec<_> = jobs.iter().map(|job| job.submission.as_ref()).collect();
     let results = match attempt_group(&state, &database, &submissions).await {
         Ok(attempts) => attempts.into_iter().map(Ok).collect(),

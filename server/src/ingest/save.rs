@@ -1,15 +1,15 @@
 //! Writes a group of batches in one statement, which is also one transaction.
 
 use sea_orm::{
-    ConnectionTrait, DatabaseConnection, DbErr, EntityName, EntityTrait, IdenStatic, Iterable,
-    ModelTrait, PrimaryKeyToColumn,
+    ConnectionTrait, DbErr, EntityName, EntityTrait, IdenStatic, Iterable, ModelTrait,
+    PrimaryKeyToColumn,
 };
 use serde::Serialize;
 use uuid::Uuid;
 
 use super::batch::Batch;
 use super::record_set::RecordSet;
-use crate::database::{Parameters, build_statement};
+use crate::database::{Database, Parameters, build_statement};
 use crate::notifications::queue::build_enqueue_sql;
 use crate::state::AppState;
 
@@ -20,7 +20,7 @@ const SAVED_SHOP_IDS: &str = "SELECT id FROM saved_shop";
 /// is left untouched. So is one whose row is locked, which must not hold up the others.
 pub async fn save_batches(
     state: &AppState,
-    database: &DatabaseConnection,
+    database: &Database,
     batches: &[&Batch],
 ) -> Result<Vec<Uuid>, DbErr> {
     if batches.is_empty() {
@@ -49,7 +49,7 @@ pub async fn save_batches(
     );
 
     let alerts: Vec<_> = batches.iter().flat_map(|batch| &batch.alerts).collect();
-    if state.config.push_relay_url.is_some() && !alerts.is_empty() {
+    if state.push_sender.is_some() && !alerts.is_empty() {
         let sql = build_enqueue_sql(
             &mut statement.parameters,
             SAVED_SHOP_IDS,
@@ -93,7 +93,8 @@ impl<'a> GroupStatement<'a> {
         let update = format!(
             "saved_shop AS (
                  UPDATE shop SET name = sent.name, timezone = sent.timezone,
-                     shift_day_start_time = sent.shift_day_start_time, next_sequence = sent.next_sequence,
+                     shift_day_start_time = sent.shift_day_start_time,
+                     minimum_shift_day = sent.minimum_shift_day, next_sequence = sent.next_sequence,
                      last_batch = sent.last_batch, last_sync_at = sent.last_sync_at,
                      clock_offset_seconds = sent.clock_offset_seconds,
                      pending_change_count = sent.pending_change_count, version = sent.version,

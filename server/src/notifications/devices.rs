@@ -5,7 +5,6 @@ use axum::http::StatusCode;
 use sea_orm::sea_query::OnConflict;
 use sea_orm::{
     ColumnTrait, ConnectionTrait, DbErr, EntityTrait, IntoActiveModel, QueryFilter, QuerySelect,
-    TransactionTrait,
 };
 use serde::Deserialize;
 use utoipa::ToSchema;

@@ -1,7 +1,7 @@
 //! Push notifications.
 //!
 //! Ingest and `outage` add rows through `queue`. The `delivery` job claims them, re-checks them
-//! (`pending`), words them (`text`) and hands them to a `PushSender`, which `gorush` implements.
+//! (`pending`), formats them (`text`) and hands them to a `PushSender`, which `gorush` implements.
 
 pub mod delivery;
 mod devices;

@@ -2,7 +2,7 @@
 
 use anyhow::Result;
 use chrono::TimeDelta;
-use sea_orm::{ConnectionTrait, TransactionTrait};
+use sea_orm::ConnectionTrait;
 use uuid::Uuid;
 
 use super::queue::{Alert, build_enqueue_sql};
@@ -36,7 +36,7 @@ pub async fn report_shop_outages(state: AppState) -> Result<()> {
     }
     let now = state.clock.now();
     let transaction = state.database.begin().await?;
-    // This locks the uptime row, so instances take turns and each outage is claimed once.
+    // This locks the uptime row, which serializes the instances, so each outage is claimed once.
     let uptime = build_statement(
         RECORD_UPTIME_SQL,
         [now.into(), (now - MAX_CHECK_GAP).into()],

@@ -15,7 +15,11 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
 
 /// Uses up `code`, grants owner access and returns the shop's id.
-pub async fn redeem_code(state: &AppState, session: Session, code: String) -> ApiResult<Uuid> {
+pub async fn redeem_pairing_code(
+    state: &AppState,
+    session: Session,
+    code: String,
+) -> ApiResult<Uuid> {
     let account = load_account(state, session).await?;
     let (account_id, now) = (account.id, state.clock.now());
     let transaction = begin_access_change(&state.database).await?;
@@ -26,7 +30,7 @@ pub async fn redeem_code(state: &AppState, session: Session, code: String) -> Ap
         .one(&transaction)
         .await?;
     let accesses = load_accesses(&transaction, account_id).await?;
-    let pairing = check_code(pairing, &accesses, now)?;
+    let pairing = validate_pairing_code(pairing, &accesses, now)?;
     let shop_id = pairing.shop_id;
 
     let access = shop_access::Model {
@@ -56,7 +60,7 @@ pub async fn redeem_code(state: &AppState, session: Session, code: String) -> Ap
     Ok(shop_id)
 }
 
-fn check_code(
+fn validate_pairing_code(
     pairing: Option<pairing_code::Model>,
     accesses: &[shop_access::Model],
     now: chrono::DateTime<chrono::Utc>,

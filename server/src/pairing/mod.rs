@@ -12,9 +12,10 @@ use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+use crate::access::build_shop_error;
 use crate::auth::session::Session;
 use crate::entities::pairing_code::{self, Column};
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::http::client_address::ClientAddress;
 use crate::http::extract::JsonBody;
 use crate::ingest::agent::AgentShop;
@@ -97,7 +98,7 @@ async fn link_shop(
     JsonBody(request): JsonBody<CodeRequest>,
 ) -> ApiResult<Json<LinkedShop>> {
     let counters = build_failed_code_counters(session, address);
-    let attempt = linking::redeem_code(&state, session, normalize_code(&request.code));
+    let attempt = linking::redeem_pairing_code(&state, session, normalize_code(&request.code));
     let shop_id = state
         .rate_limiter
         .limit_failures(&counters, state.clock.now(), attempt)
@@ -105,5 +106,5 @@ async fn link_shop(
 
     let shops = load_linked_shops(&state, session.account_id).await?;
     let shop = shops.into_iter().find(|shop| shop.summary.id == shop_id);
-    shop.map(Json).ok_or_else(|| ApiError::not_found("shop"))
+    shop.map(Json).ok_or_else(build_shop_error)
 }

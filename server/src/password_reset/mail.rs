@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use sea_orm::{ColumnTrait, DbErr, EntityTrait, IntoActiveModel, QueryFilter};
+use sea_orm::{DbErr, EntityTrait, IntoActiveModel};
 
 use super::PAGE_PATH;
 use crate::entities::account::{self, Language};
@@ -12,7 +12,7 @@ const TOKEN_LIFETIME: TimeDelta = TimeDelta::minutes(30);
 
 /// Creates a reset token and stores its hash. Returns `None` if no account has `email`.
 pub async fn compose_reset_mail(state: &AppState, email: String) -> Result<Option<Mail>, DbErr> {
-    let account = account::Entity::find().filter(account::Column::Email.eq(email));
+    let account = account::Entity::find_by_email(&email);
     let Some(account) = account.one(&state.database).await? else {
         return Ok(None);
     };

@@ -2,10 +2,7 @@ use axum::Json;
 use axum::extract::State;
 use axum::response::Response;
 use sea_orm::sea_query::{Expr, OnConflict};
-use sea_orm::{
-    ColumnTrait, ConnectionTrait, EntityTrait, IntoActiveModel, PaginatorTrait, QueryFilter,
-    SqlErr, TransactionTrait,
-};
+use sea_orm::{ColumnTrait, EntityTrait, IntoActiveModel, PaginatorTrait, QueryFilter, SqlErr};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -14,7 +11,6 @@ use super::PhotoPath;
 use super::storage::store_photo;
 use super::upload::PhotoUpload;
 use crate::access::{AuthorizedShop, ShopPath, ShopRecordPath};
-use crate::database::build_statement;
 use crate::entities::member_photo::{self, Column};
 use crate::entities::shop;
 use crate::error::{ApiError, ApiResult};
@@ -22,14 +18,8 @@ use crate::http::extract::Path;
 use crate::ingest::agent::AgentShop;
 use crate::realtime::events::ShopEvent;
 use crate::shops::summary::build_shop_photo_url;
+use crate::shops::versions::raise_topic_versions;
 use crate::state::AppState;
-
-/// A concurrent batch notices the new version and is applied again on top of it.
-const RAISE_MEMBERS_VERSION_SQL: &str = "
-    UPDATE shop
-    SET version = greatest(version + 1, $2),
-        topic_versions = topic_versions || jsonb_build_object('members', greatest(version + 1, $2))
-    WHERE id = $1";
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -74,10 +64,7 @@ pub async fn replace_member_photo(
 
     // The shop row is locked before the member row, in the same order as by a batch.
     let transaction = state.database.begin().await?;
-    let values = [shop.id.into(), state.clock.now().timestamp_millis().into()];
-    transaction
-        .execute_raw(build_statement(RAISE_MEMBERS_VERSION_SQL, values))
-        .await?;
+    raise_topic_versions(&transaction, shop.id, &["members"], state.clock.now()).await?;
     member_photo::Entity::insert(photo.into_active_model())
         .on_conflict(
             OnConflict::columns([Column::ShopId, Column::MemberId])

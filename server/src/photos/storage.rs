@@ -132,7 +132,10 @@ pub async fn delete_unused_photos(state: AppState) -> Result<()> {
         .all(&state.database)
         .await?;
     for photo in photos {
-        state.photo_storage.delete_file(&photo.photo_name).await?;
+        if let Err(error) = state.photo_storage.delete_file(&photo.photo_name).await {
+            tracing::warn!(%error, photo.photo_name, "cannot delete an unused photo, will retry");
+            continue;
+        }
         unused_photo::Entity::delete_by_id(photo.photo_name)
             .exec(&state.database)
             .await?;

@@ -7,7 +7,6 @@ use std::collections::{HashMap, HashSet};
 use std::time::Duration;
 
 use chrono::{DateTime, Utc};
-use sea_orm::DatabaseConnection;
 use serde::Serialize;
 use socketioxide::extract::SocketRef;
 use tokio::sync::mpsc;
@@ -15,14 +14,10 @@ use uuid::Uuid;
 
 use super::events::ShopEvent;
 use super::sockets::{get_room, refresh_access};
-use crate::database::run_with_timeout;
+use crate::database::Database;
 use crate::shops::summary::load_summaries;
 use crate::state::AppState;
 
-/// The dispatcher has connections of its own, so that slow reads never delay an event. It needs
-/// a second one only because the pool pings a connection before reusing it.
-pub const CONNECTION_COUNT: u32 = 2;
-pub const QUERY_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_MESSAGES_PER_ROUND: usize = 500;
 const EXPIRY_CHECK_INTERVAL: Duration = Duration::from_millis(500);
 
@@ -35,14 +30,14 @@ pub enum Message {
 
 pub struct Dispatcher {
     state: AppState,
-    database: DatabaseConnection,
+    database: Database,
     /// For each shop with sockets here, when the last summary sent stops being current.
     summary_expiry_times: HashMap<Uuid, DateTime<Utc>>,
     stale_shop_ids: HashSet<Uuid>,
 }
 
 impl Dispatcher {
-    pub fn new(state: AppState, database: DatabaseConnection) -> Self {
+    pub fn new(state: AppState, database: Database) -> Self {
         Self {
             state,
             database,
@@ -133,8 +128,7 @@ impl Dispatcher {
         if shop_ids.is_empty() {
             return;
         }
-        let query = load_summaries(&self.database, shop_ids.clone(), self.state.clock.now());
-        match run_with_timeout(QUERY_TIMEOUT, query).await {
+        match load_summaries(&self.database, shop_ids.clone(), self.state.clock.now()).await {
             Ok(summaries) => {
                 for summary in summaries {
                     self.summary_expiry_times

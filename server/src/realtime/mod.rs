@@ -20,7 +20,7 @@ use uuid::Uuid;
 
 use self::dispatcher::{Dispatcher, Message};
 use self::events::ShopEvent;
-use crate::database::connect_pool;
+use crate::database::Database;
 use crate::state::AppState;
 
 const QUEUE_CAPACITY: usize = 10_000;
@@ -91,8 +91,8 @@ impl RealtimeQueues {
     pub async fn start_tasks(self, state: &AppState) -> Result<JoinSet<()>> {
         sockets::accept_connections(state);
         let listener = cluster::connect_listener(state).await?;
-        let database =
-            connect_pool(&state.config.database_url, dispatcher::CONNECTION_COUNT).await?;
+        // The dispatcher has a connection of its own, so that slow reads never delay an event.
+        let database = Database::connect(&state.config.database_url, 1).await?;
         let mut tasks = JoinSet::new();
         tasks.spawn(Dispatcher::new(state.clone(), database).run(self.dispatch_receiver));
         tasks.spawn(cluster::forward_events(

@@ -4,15 +4,15 @@ use std::collections::HashMap;
 use std::sync::Arc;
 use std::sync::atomic::Ordering;
 
-use sea_orm::{DatabaseConnection, DbErr, FromQueryResult};
+use sea_orm::{DbErr, FromQueryResult};
 use serde::Deserialize;
 use socketioxide::extract::{SocketRef, TryData};
 use socketioxide::handler::ConnectHandler;
 use uuid::Uuid;
 
-use super::dispatcher::{Message, QUERY_TIMEOUT};
+use super::dispatcher::Message;
 use crate::auth::session::{Session, authenticate_token};
-use crate::database::{build_statement, run_with_timeout};
+use crate::database::{Database, build_statement};
 use crate::error::ErrorCode;
 use crate::state::AppState;
 
@@ -72,13 +72,6 @@ async fn authenticate_socket(
     if !state.realtime.is_listening.load(Ordering::SeqCst) {
         return Err(SERVICE_UNAVAILABLE);
     }
-    let authentication = join_rooms(state, socket, token);
-    tokio::time::timeout(QUERY_TIMEOUT, authentication)
-        .await
-        .unwrap_or(Err(SERVICE_UNAVAILABLE))
-}
-
-async fn join_rooms(state: &AppState, socket: &SocketRef, token: &str) -> Result<(), &'static str> {
     let session = authenticate_token(state, token)
         .await
         .map_err(|error| match error.code {
@@ -99,14 +92,14 @@ async fn join_rooms(state: &AppState, socket: &SocketRef, token: &str) -> Result
 
 /// Closes each socket whose session has ended and updates the rooms of the others. Returns the
 /// shops that they can access. If the database cannot tell, it closes them all.
-pub async fn refresh_access(database: &DatabaseConnection, sockets: &[SocketRef]) -> Vec<Uuid> {
+pub async fn refresh_access(database: &Database, sockets: &[SocketRef]) -> Vec<Uuid> {
     let get_session = |socket: &SocketRef| socket.extensions.get::<Session>();
     let session_ids = sockets
         .iter()
         .filter_map(get_session)
         .map(|session| session.id)
         .collect();
-    let access = run_with_timeout(QUERY_TIMEOUT, load_session_access(database, session_ids)).await.unwrap_or_else(|error| {
+    let access = load_session_access(database, session_ids).await.unwrap_or_else(|error| {
         tracing::warn!(%error, socket_count = sockets.len(), "cannot check access, closing sockets");
         HashMap::new()
     });
@@ -133,7 +126,7 @@ fn set_rooms(socket: &SocketRef, session: Session, shop_ids: &[Uuid]) {
 
 /// The shops of each session that still exists.
 async fn load_session_access(
-    database: &DatabaseConnection,
+    database: &Database,
     session_ids: Vec<Uuid>,
 ) -> Result<HashMap<Uuid, Vec<Uuid>>, DbErr> {
     let sql = "

@@ -4,14 +4,14 @@ use std::collections::HashMap;
 
 use chrono::NaiveDate;
 use rust_decimal::Decimal;
-use sea_orm::{DatabaseConnection, DbErr, FromQueryResult};
+use sea_orm::{DbErr, FromQueryResult};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::daily_totals::ByMethod;
 use super::day_range::DayRange;
-use crate::database::build_statement;
+use crate::database::{Database, build_statement};
 use crate::fields::round_amount;
 
 /// One row for each day of the range (`day` set) and one for each shop (`shop_id` set). Being one
@@ -83,7 +83,7 @@ pub struct RangeTotals {
 }
 
 pub async fn load_range_totals(
-    database: &DatabaseConnection,
+    database: &Database,
     shop_ids: Vec<Uuid>,
     range: DayRange,
 ) -> Result<RangeTotals, DbErr> {

@@ -84,7 +84,7 @@ pub async fn get_invoice(
         .all(&state.database)
         .await?;
 
-    let line_total: i64 = invoice.lines.0.iter().map(|line| line.amount).sum();
+    let item_total: i64 = invoice.lines.0.iter().map(|line| line.amount).sum();
     Ok(Json(InvoiceDetail {
         row,
         shift_day: invoice.shift_day,
@@ -93,7 +93,7 @@ pub async fn get_invoice(
         note: invoice.note,
         lines: invoice.lines,
         time_charge: invoice.time_charge,
-        adjustment_amount: invoice.total - line_total - invoice.time_charge,
+        adjustment_amount: invoice.total - item_total - invoice.time_charge,
         paid_amount: invoice.payments.compute_total(),
         payments: invoice.payments,
         history: revisions.into_iter().map(Into::into).collect(),

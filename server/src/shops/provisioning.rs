@@ -3,12 +3,14 @@
 use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
 use sea_orm::{
-    ActiveModelTrait, DatabaseConnection, DbErr, FromQueryResult, Set, TransactionTrait,
+    ActiveModelTrait, ColumnTrait, DbErr, EntityTrait, FromQueryResult, QueryFilter, QueryOrder,
+    Set,
 };
 use serde::Serialize;
 use uuid::Uuid;
 
-use crate::database::build_statement;
+use crate::database::{Database, build_statement};
+use crate::entities::rejected_change::{self, RejectionCode};
 use crate::entities::{report_progress, shop};
 use crate::realtime::cluster::notify_shop_change;
 use crate::secrets::{compute_hash, generate_token};
@@ -31,8 +33,18 @@ pub struct ShopListing {
     owner_emails: Vec<String>,
 }
 
+#[derive(Serialize, FromQueryResult)]
+#[serde(rename_all = "camelCase")]
+pub struct RejectedChangeListing {
+    id: String,
+    code: RejectionCode,
+    message: String,
+    payload: String,
+    rejected_at: DateTime<Utc>,
+}
+
 pub async fn create_shop(
-    database: &DatabaseConnection,
+    database: &Database,
     name: String,
     timezone: Tz,
     reporting_enabled: bool,
@@ -60,7 +72,7 @@ pub async fn create_shop(
     Ok(AgentCredentials { shop_id, agent_key })
 }
 
-pub async fn list_shops(database: &DatabaseConnection) -> Result<Vec<ShopListing>, DbErr> {
+pub async fn list_shops(database: &Database) -> Result<Vec<ShopListing>, DbErr> {
     let sql = "
         SELECT id AS shop_id, name, timezone, reporting_enabled, last_sync_at, ARRAY(
             SELECT email FROM shop_access JOIN account ON account.id = account_id
@@ -72,8 +84,21 @@ pub async fn list_shops(database: &DatabaseConnection) -> Result<Vec<ShopListing
         .await
 }
 
+/// Newest first.
+pub async fn list_rejected_changes(
+    database: &Database,
+    shop_id: Uuid,
+) -> Result<Vec<RejectedChangeListing>, DbErr> {
+    rejected_change::Entity::find()
+        .filter(rejected_change::Column::ShopId.eq(shop_id))
+        .order_by_desc(rejected_change::Column::RejectedAt)
+        .into_model()
+        .all(database)
+        .await
+}
+
 pub async fn rotate_agent_key(
-    database: &DatabaseConnection,
+    database: &Database,
     shop_id: Uuid,
 ) -> Result<AgentCredentials, DbErr> {
     let agent_key = generate_token();
@@ -87,11 +112,7 @@ pub async fn rotate_agent_key(
     Ok(AgentCredentials { shop_id, agent_key })
 }
 
-pub async fn set_reporting(
-    database: &DatabaseConnection,
-    shop_id: Uuid,
-    enabled: bool,
-) -> Result<(), DbErr> {
+pub async fn set_reporting(database: &Database, shop_id: Uuid, enabled: bool) -> Result<(), DbErr> {
     let transaction = database.begin().await?;
     shop::ActiveModel {
         id: Set(shop_id),

@@ -3,7 +3,7 @@
 use chrono::{DateTime, Days, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta, TimeZone, Utc};
 use chrono_tz::Tz;
 
-use crate::entities::shop;
+use crate::entities::shop::{self, MinimumShiftDay};
 
 /// A shop that has not synced for this long is offline.
 const ONLINE_TIMEOUT: TimeDelta = TimeDelta::minutes(2);
@@ -39,6 +39,7 @@ pub fn get_possible_time_range(from: NaiveDate, to: NaiveDate) -> (DateTime<Utc>
 pub struct ShopClock {
     timezone: Tz,
     day_start_time: NaiveTime,
+    minimum_day: Option<MinimumShiftDay>,
     offset: TimeDelta,
     last_sync_at: Option<DateTime<Utc>>,
     server_time: DateTime<Utc>,
@@ -49,6 +50,7 @@ impl ShopClock {
         Self {
             timezone: shop.timezone.0,
             day_start_time: shop.shift_day_start_time,
+            minimum_day: shop.minimum_shift_day,
             offset: TimeDelta::seconds(shop.clock_offset_seconds),
             last_sync_at: shop.last_sync_at,
             server_time,
@@ -86,7 +88,12 @@ impl ShopClock {
     }
 
     pub fn get_shift_day(&self, shop_time: DateTime<Utc>) -> NaiveDate {
-        (self.convert_to_local(shop_time) - (self.day_start_time - NaiveTime::MIN)).date()
+        let day =
+            (self.convert_to_local(shop_time) - (self.day_start_time - NaiveTime::MIN)).date();
+        match self.minimum_day {
+            Some(minimum) if shop_time >= minimum.applies_from => day.max(minimum.day),
+            _ => day,
+        }
     }
 
     pub fn get_current_shift_day(&self) -> NaiveDate {
@@ -96,7 +103,10 @@ impl ShopClock {
     /// Whole hours since local midnight of the shift day: 25 for 01:30 on the following date.
     pub fn get_shift_hour(&self, shop_time: DateTime<Utc>) -> i32 {
         let midnight = self.get_shift_day(shop_time).and_time(NaiveTime::MIN);
-        (self.convert_to_local(shop_time) - midnight).num_hours() as i32
+        // Negative only on a minimum day, after a change to a timezone further west.
+        (self.convert_to_local(shop_time) - midnight)
+            .num_hours()
+            .max(0) as i32
     }
 
     /// The server time at which the next shift day starts.
@@ -138,6 +148,7 @@ mod tests {
         ShopClock {
             timezone,
             day_start_time: day_start_time.parse().unwrap(),
+            minimum_day: None,
             offset: TimeDelta::zero(),
             last_sync_at: None,
             server_time: parse_time(server_time),

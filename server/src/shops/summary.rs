@@ -1,14 +1,14 @@
 //! The summary of a shop: the body of `shop:state` and of a chain overview card.
 
 use chrono::{DateTime, NaiveDate, SecondsFormat, Utc};
-use sea_orm::{DatabaseConnection, DbErr, FromQueryResult};
+use sea_orm::{DbErr, FromQueryResult};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::shop_clock::ShopClock;
 use super::summary_query::{StoredFigures, load_figures};
-use crate::database::build_statement;
+use crate::database::{Database, build_statement};
 use crate::entities::daily_report::RevenueByHour;
 use crate::entities::shop::{self, TopicVersions};
 
@@ -83,7 +83,7 @@ pub struct ShopSnapshot {
 
 /// Shops that no longer exist are left out.
 pub async fn load_summaries(
-    database: &DatabaseConnection,
+    database: &Database,
     shop_ids: Vec<Uuid>,
     now: DateTime<Utc>,
 ) -> Result<Vec<ShopSummary>, DbErr> {
@@ -97,7 +97,7 @@ pub async fn load_summaries(
 
 /// Returns one summary for each snapshot, in the same order.
 pub async fn compute_summaries(
-    database: &DatabaseConnection,
+    database: &Database,
     snapshots: Vec<ShopSnapshot>,
     now: DateTime<Utc>,
 ) -> Result<Vec<ShopSummary>, DbErr> {

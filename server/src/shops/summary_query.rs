@@ -1,11 +1,11 @@
 //! Reads the stored figures behind any number of summaries in one statement.
 
 use chrono::{DateTime, NaiveDate, Utc};
-use sea_orm::{DatabaseConnection, DbErr, FromQueryResult};
+use sea_orm::{DbErr, FromQueryResult};
 use uuid::Uuid;
 
 use super::shop_clock::ShopClock;
-use crate::database::build_statement;
+use crate::database::{Database, build_statement};
 use crate::entities::daily_report::RevenueByHour;
 use crate::entities::rejected_change;
 
@@ -54,7 +54,7 @@ pub struct StoredFigures {
 
 /// Returns one row for each of `shops`, in the same order.
 pub async fn load_figures(
-    database: &DatabaseConnection,
+    database: &Database,
     shops: &[(Uuid, ShopClock)],
     now: DateTime<Utc>,
 ) -> Result<Vec<StoredFigures>, DbErr> {

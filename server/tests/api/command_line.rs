@@ -71,6 +71,22 @@ async fn created_shop_is_listed() {
 }
 
 #[tokio::test]
+async fn rotate_key_replaces_the_agent_key() {
+    let (server, mut shop) = start_shop().await;
+    let credentials = Installation::new(&server.database)
+        .run_json_command(&["shop", "rotate-key", &shop.id.to_string()])
+        .await;
+    shop.send_heartbeat(0)
+        .await
+        .assert_error(401, "agent_key_invalid");
+
+    shop.agent = shop
+        .agent
+        .with_token(credentials["agentKey"].as_str().unwrap());
+    assert_eq!(shop.send_heartbeat(0).await.status, 200);
+}
+
+#[tokio::test]
 async fn set_reporting_changes_the_summary() {
     let (server, shop) = start_shop().await;
     Installation::new(&server.database)

@@ -24,9 +24,12 @@ impl Deployment {
     async fn start() -> Self {
         let (healthy, shop) = start_shop().await;
         let proxy = DatabaseProxy::start(&healthy.database.url).await;
-        let affected = healthy
-            .start_peer(&[("DATABASE_URL", proxy.url.as_str())])
-            .await;
+        // With one connection, a pool slot that is never freed fails every later request.
+        let settings = [
+            ("DATABASE_URL", proxy.url.as_str()),
+            ("DATABASE_POOL_SIZE", "1"),
+        ];
+        let affected = healthy.start_peer(&settings).await;
         Self {
             owner: affected.redirect_client(&shop.owner),
             healthy,
@@ -139,4 +142,51 @@ async fn access_removed_during_the_outage_does_not_survive_on_sockets() {
             .to_string()
             .contains(&shop.id.to_string())
     );
+}
+
+#[tokio::test]
+async fn read_on_a_connection_that_hangs_gets_503() {
+    let deployment = Deployment::start().await;
+    deployment.owner.get("/v1/shops").await.expect_success();
+    deployment.proxy.hang_open_connections();
+
+    deployment
+        .owner
+        .get("/v1/shops")
+        .await
+        .assert_error(503, "service_unavailable");
+}
+
+#[tokio::test]
+async fn connection_that_hangs_is_replaced_in_the_pool() {
+    let Deployment { owner, proxy, .. } = &Deployment::start().await;
+    owner.get("/v1/shops").await.expect_success();
+    proxy.hang_open_connections();
+
+    wait_until("a read succeeds", async || {
+        owner.get("/v1/shops").await.status == 200
+    })
+    .await;
+}
+
+#[tokio::test]
+async fn sync_succeeds_again_after_connections_hang() {
+    let deployment = Deployment::start().await;
+    let agent = deployment.affected.redirect_client(&deployment.shop.agent);
+    deployment.proxy.hang_open_connections();
+
+    wait_until("a batch is accepted", async || {
+        let batch = deployment.shop.build_batch(1, &[]);
+        agent.post("/v1/agent/sync", batch).await.status == 200
+    })
+    .await;
+}
+
+#[tokio::test]
+async fn sockets_are_closed_when_the_notification_connection_hangs() {
+    let deployment = Deployment::start().await;
+    let mut socket = TestSocket::connect(&deployment.owner).await;
+    deployment.proxy.hang_open_connections();
+
+    socket.assert_closes().await;
 }

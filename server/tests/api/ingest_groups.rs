@@ -2,7 +2,7 @@
 
 use futures_util::future::join_all;
 use quanlive_server::entities::shop;
-use sea_orm::{ConnectionTrait, EntityTrait, TransactionTrait};
+use sea_orm::{ConnectionTrait, EntityTrait};
 use serde_json::json;
 
 use crate::support::assert_fields;
@@ -57,7 +57,7 @@ async fn batch_that_the_database_refuses_does_not_fail_other_shops() {
 }
 
 #[tokio::test]
-async fn shops_with_the_same_record_ids_stay_apart() {
+async fn shops_with_the_same_record_ids_are_isolated() {
     let (server, shop) = start_shop().await;
     let other_shop = server.create_linked_shop(&shop.owner).await;
     shop.sync(&[
@@ -78,7 +78,7 @@ async fn shops_with_the_same_record_ids_stay_apart() {
 }
 
 #[tokio::test]
-async fn locked_shop_does_not_hold_up_other_shops() {
+async fn locked_shop_does_not_block_other_shops() {
     let (server, locked_shop) = start_shop().await;
     let other_shop = server.create_linked_shop(&locked_shop.owner).await;
     let transaction = server.state.database.begin().await.unwrap();

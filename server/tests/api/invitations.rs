@@ -160,7 +160,7 @@ async fn invitation_cancelled_before_its_mail_sends_none() {
 }
 
 #[tokio::test]
-async fn only_the_inviter_can_cancel() {
+async fn invitee_cannot_cancel() {
     let (_server, shop, invitee, _) = start_invitation().await;
     invitee
         .delete(&get_invitation_path(&shop.owner).await)
@@ -254,4 +254,61 @@ async fn mail_prefers_the_recipients_language_to_the_inviters() {
         server.deliver_mail().await.subject,
         "Lan Anh mời bạn làm quản lý trên QuanLive"
     );
+}
+
+#[tokio::test]
+async fn another_owner_of_the_shop_can_cancel() {
+    let (server, shop, invitee, code) = start_invitation().await;
+    let other_owner = server.add_later_owner(&shop).await;
+    let path = get_invitation_path(&other_owner).await;
+    assert_eq!(other_owner.delete(&path).await.status, 204);
+    assert_eq!(invitee.accept_invitation(&code).await.status, 404);
+}
+
+/// Returns the inviter's two shops, and an account that also owns the first.
+async fn start_invitation_to_a_shared_shop() -> (TestServer, [TestShop; 2], Client) {
+    let (server, shared_shop) = start_shop().await;
+    let own_shop = server.create_linked_shop(&shared_shop.owner).await;
+    let other_owner = server.add_later_owner(&shared_shop).await;
+    own_shop
+        .owner
+        .send_invitation(EMAIL, &[shared_shop.id, own_shop.id])
+        .await
+        .expect_success();
+    (server, [shared_shop, own_shop], other_owner)
+}
+
+#[tokio::test]
+async fn another_owner_sees_only_their_shops_in_an_invitation() {
+    let (_server, [shared_shop, _], other_owner) = start_invitation_to_a_shared_shop().await;
+    assert_eq!(
+        list_invitations(&other_owner).await[0]["shopIds"],
+        json!([shared_shop.id])
+    );
+}
+
+#[tokio::test]
+async fn another_owner_cancels_only_for_their_shops() {
+    let (_server, [_, own_shop], other_owner) = start_invitation_to_a_shared_shop().await;
+    let path = get_invitation_path(&other_owner).await;
+    assert_eq!(other_owner.delete(&path).await.status, 204);
+    assert_eq!(
+        list_invitations(&own_shop.owner).await[0]["shopIds"],
+        json!([own_shop.id])
+    );
+}
+
+#[tokio::test]
+async fn eleventh_invitation_to_one_address_in_an_hour_is_refused() {
+    let (_server, shop) = start_shop().await;
+    for _ in 0..10 {
+        shop.owner
+            .send_invitation(EMAIL, &[shop.id])
+            .await
+            .expect_success();
+    }
+    shop.owner
+        .send_invitation(EMAIL, &[shop.id])
+        .await
+        .assert_error(429, "rate_limited");
 }

@@ -36,6 +36,8 @@ mod several_instances;
 mod shift_summary;
 mod shop_isolation;
 mod shop_outage;
+mod shop_recovery;
+mod shop_settings;
 mod shop_summary;
 mod staff_summary;
 mod support;

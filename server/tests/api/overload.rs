@@ -7,7 +7,7 @@ use crate::support::shop::start_shop;
 use crate::support::socket::TestSocket;
 
 #[tokio::test]
-async fn socket_that_stops_reading_does_not_hold_up_others() {
+async fn socket_that_stops_reading_does_not_block_others() {
     let (_server, shop) = start_shop().await;
     let _unread_socket = TestSocket::connect(&shop.owner).await;
     let mut socket = TestSocket::connect(&shop.owner).await;
@@ -29,7 +29,7 @@ async fn socket_that_stops_reading_does_not_hold_up_others() {
 }
 
 #[tokio::test]
-async fn sync_overtakes_a_flood_of_sign_ins() {
+async fn sync_finishes_before_queued_sign_ins() {
     let (server, shop) = start_shop().await;
     let sign_in = |index| {
         let body = json!({"email": format!("flood{index}@example.com"), "password": "incorrect"});

@@ -103,7 +103,7 @@ async fn reset_ends_sessions_and_closes_their_sockets() {
 }
 
 #[tokio::test]
-async fn reset_lifts_the_limit_on_failed_sign_ins() {
+async fn reset_clears_the_limit_on_failed_sign_ins() {
     let (server, _, path) = start_reset().await;
     for _ in 0..10 {
         server.try_sign_in(EMAIL, "incorrect").await;

@@ -9,7 +9,7 @@ use crate::support::server::TestServer;
 const PHOTO_PATH: &str = "/v1/account/photo";
 const MAX_PHOTO_BYTES: usize = 5 * 1024 * 1024;
 /// EXIF with one entry: orientation 6, which is "rotate 90° clockwise".
-const SIDEWAYS_EXIF: &[u8] =
+const ROTATION_EXIF: &[u8] =
     b"Exif\0\0MM\0*\0\0\0\x08\0\x01\x01\x12\0\x03\0\0\0\x01\0\x06\0\0\0\0\0\0";
 
 async fn try_upload(content: Vec<u8>) -> Response {
@@ -84,8 +84,8 @@ async fn content_decides_the_type() {
 }
 
 #[tokio::test]
-async fn sideways_photo_is_turned_upright() {
-    let image = convert_to_image(insert_metadata(build_jpeg(64, 32), SIDEWAYS_EXIF)).await;
+async fn exif_orientation_is_applied() {
+    let image = convert_to_image(insert_metadata(build_jpeg(64, 32), ROTATION_EXIF)).await;
     assert_eq!(image.dimensions(), (32, 64));
     assert_color(image.get_pixel(16, 8), RED);
     assert_color(image.get_pixel(16, 56), BLUE);
@@ -93,7 +93,7 @@ async fn sideways_photo_is_turned_upright() {
 
 #[tokio::test]
 async fn metadata_is_stripped() {
-    let metadata = [SIDEWAYS_EXIF, b"10.7769N 106.7009E"].concat();
+    let metadata = [ROTATION_EXIF, b"10.7769N 106.7009E"].concat();
     let file = convert_to_file(insert_metadata(build_jpeg(64, 32), &metadata)).await;
     let text = String::from_utf8_lossy(&file);
     assert!(!text.contains("Exif") && !text.contains("106.7009E"));
@@ -128,7 +128,7 @@ async fn truncated_photo_is_refused() {
 async fn truncated_jpeg_with_a_complete_thumbnail_is_refused() {
     let mut jpeg = build_jpeg(400, 400);
     jpeg.truncate(jpeg.len() * 3 / 4);
-    let metadata = [SIDEWAYS_EXIF, &build_jpeg(8, 8)].concat();
+    let metadata = [ROTATION_EXIF, &build_jpeg(8, 8)].concat();
     try_upload(insert_metadata(jpeg, &metadata))
         .await
         .assert_error(400, "photo_invalid");

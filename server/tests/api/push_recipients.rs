@@ -43,7 +43,7 @@ async fn every_type_is_on_until_switched_off() {
 }
 
 #[tokio::test]
-async fn switch_silences_only_its_type() {
+async fn preference_disables_only_its_type() {
     let fixture = PushFixture::start().await;
     fixture.shop.set_preference("item_cancel", false).await;
     fixture.cancel_item("A1").await;
@@ -55,7 +55,7 @@ async fn switch_silences_only_its_type() {
 }
 
 #[tokio::test]
-async fn switch_silences_only_its_shop() {
+async fn preference_disables_only_its_shop() {
     let fixture = PushFixture::start().await;
     let other_shop = fixture.server.create_linked_shop(&fixture.shop.owner).await;
     other_shop.set_preference("item_cancel", false).await;

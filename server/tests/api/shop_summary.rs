@@ -104,17 +104,6 @@ async fn shift_close_does_not_end_the_day() {
 }
 
 #[tokio::test]
-async fn shop_change_sets_name_timezone_and_day_start() {
-    let (_server, shop) = start_shop().await;
-    shop.sync(&[build_shop_settings(
-        json!({"name": "Sao Đêm", "timezone": "Asia/Tokyo", "shiftDayStartTime": "14:30"}),
-    )])
-    .await;
-    let expected = json!({"name": "Sao Đêm", "timezone": "Asia/Tokyo", "shiftDay": "2027-01-10", "shiftDayEndsAt": "2027-01-11T05:30:00Z"});
-    assert_fields(&shop.read_summary().await, expected);
-}
-
-#[tokio::test]
 async fn current_shift_day_follows_the_shop_clock() {
     let (server, mut shop) = start_shop().await;
     server.clock.set_time("2027-01-12T05:00:00+07:00");

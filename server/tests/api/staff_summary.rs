@@ -34,6 +34,17 @@ async fn edit_that_raises_the_total_is_left_out() {
 }
 
 #[tokio::test]
+async fn deleted_refund_is_left_out() {
+    let (_server, shop) = start_shop().await;
+    shop.sync(&[
+        build_invoice("I1", -35_000, json!({})),
+        build_invoice("I1", -35_000, json!({"revision": 2, "status": "deleted"})),
+    ])
+    .await;
+    assert_eq!(shop.read("staff-summary").await["items"], json!([]));
+}
+
+#[tokio::test]
 async fn largest_total_comes_first() {
     let (_server, shop) = start_shop().await;
     shop.sync(&[

@@ -122,7 +122,7 @@ async fn shop_list_does_not_remove_an_owner() {
 }
 
 #[tokio::test]
-async fn shop_list_cannot_add_a_stranger() {
+async fn shop_list_cannot_add_an_account_outside_the_team() {
     let (server, shop) = start_shop().await;
     let response = set_shops(&shop.owner, &server.register_account().await, &[shop.id]).await;
     response.assert_error(404, "not_found");

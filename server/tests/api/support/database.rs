@@ -1,4 +1,4 @@
-use quanlive_server::database::{apply_migrations, connect_pool};
+use quanlive_server::database::{Database, apply_migrations};
 use sea_orm::ConnectionTrait;
 use url::Url;
 use uuid::Uuid;
@@ -22,9 +22,8 @@ impl TestDatabase {
 
     pub async fn create_migrated() -> Self {
         let database = Self::create_empty().await;
-        let connection = connect_pool(&database.url, 1).await.unwrap();
+        let connection = Database::connect(&database.url, 1).await.unwrap();
         apply_migrations(&connection).await.unwrap();
-        connection.close().await.unwrap();
         database
     }
 }
@@ -51,7 +50,8 @@ fn get_administrator_url() -> Url {
 }
 
 async fn execute_as_administrator(sql: String) {
-    let connection = connect_pool(&get_administrator_url(), 1).await.unwrap();
+    let connection = Database::connect(&get_administrator_url(), 1)
+        .await
+        .unwrap();
     connection.execute_unprepared(&sql).await.unwrap();
-    connection.close().await.unwrap();
 }

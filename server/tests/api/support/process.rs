@@ -87,7 +87,7 @@ impl Installation {
         ServerProcess {
             child,
             anonymous,
-            log: tokio::spawn(read_rest(reader, log)),
+            log: tokio::spawn(read_remaining_log(reader, log)),
         }
     }
 }
@@ -105,7 +105,7 @@ impl ServerProcess {
     }
 }
 
-async fn read_rest(mut reader: BufReader<ChildStderr>, mut log: String) -> String {
+async fn read_remaining_log(mut reader: BufReader<ChildStderr>, mut log: String) -> String {
     reader.read_to_string(&mut log).await.unwrap();
     log
 }

@@ -1,0 +1,1 @@
+ALTER TABLE shop ADD COLUMN minimum_shift_day jsonb;

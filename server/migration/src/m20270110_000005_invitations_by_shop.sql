@@ -1,0 +1,1 @@
+CREATE INDEX ON invitation_shop (shop_id);
