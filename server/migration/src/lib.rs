@@ -7,6 +7,7 @@ mod m20270110_000002_shop_records;
 mod m20270110_000003_account_services;
 mod m20270110_000004_minimum_shift_day;
 mod m20270110_000005_invitations_by_shop;
+mod m20270110_000006_monthly_item_report;
 
 pub use sea_orm_migration::MigratorTrait;
 
@@ -20,6 +21,7 @@ impl MigratorTrait for Migrator {
             Box::new(m20270110_000003_account_services::Migration),
             Box::new(m20270110_000004_minimum_shift_day::Migration),
             Box::new(m20270110_000005_invitations_by_shop::Migration),
+            Box::new(m20270110_000006_monthly_item_report::Migration),
         ]
     }
 }

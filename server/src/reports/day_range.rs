@@ -1,4 +1,6 @@
-use chrono::{NaiveDate, TimeDelta};
+use std::ops::Range;
+
+use chrono::{Datelike, Days, Months, NaiveDate, TimeDelta};
 use serde::Deserialize;
 use utoipa::IntoParams;
 
@@ -17,6 +19,13 @@ pub struct DayRange {
 impl DayRange {
     pub fn count_days(self) -> i64 {
         (self.to - self.from).num_days() + 1
+    }
+
+    /// The days of the calendar months that lie entirely within the range.
+    pub fn get_whole_months(self) -> Range<NaiveDate> {
+        let get_month_start = |day: NaiveDate| day - Days::new(day.day0().into());
+        let start = get_month_start(self.from - Days::new(1)) + Months::new(1);
+        start..get_month_start(self.to + Days::new(1)).max(start)
     }
 
     /// The range of equal length that ends the day before this one.

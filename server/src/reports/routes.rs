@@ -10,8 +10,8 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::day_range::RangeQuery;
-use super::item_reports::{TopItem, load_top_items};
 use super::range_totals::{PeriodTotals, RangeTotals, load_range_totals};
+use super::top_items::{TopItem, load_top_items};
 use crate::access::{AuthorizedShop, ShopPath};
 use crate::auth::session::Session;
 use crate::entities::{shop, shop_access};
@@ -47,7 +47,7 @@ async fn get_shop_report(
     let range = query?.0.parse_range()?;
     let (totals, top_items) = tokio::try_join!(
         load_range_totals(&state.database, vec![authorized.shop.id], range),
-        load_top_items(&state, &authorized, range),
+        load_top_items(&state.database, &authorized, range),
     )?;
     Ok(Json(ShopReport {
         totals,

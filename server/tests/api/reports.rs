@@ -6,7 +6,8 @@ use sea_orm::EntityTrait;
 use serde_json::{Value, json};
 
 use crate::support::changes::*;
-use crate::support::shop::start_shop;
+use crate::support::server::TestServer;
+use crate::support::shop::{TestShop, start_shop};
 use crate::support::{assert_fields, collect_field};
 
 const MONDAY_REPORT: &str = "reports?from=2027-01-11&to=2027-01-11";
@@ -152,6 +153,53 @@ async fn item_outside_every_daily_top_ten_can_lead_the_range() {
         report["topItems"][0],
         json!({"name": "Trà đá", "qty": 2.0, "amount": 4000})
     );
+}
+
+/// Sells one coffee at 1,000 on each day from 30 October 2026 to 2 January 2027.
+async fn start_shop_with_daily_sales() -> (TestServer, TestShop) {
+    let (server, shop) = start_shop().await;
+    let days = NaiveDate::from_ymd_opt(2026, 10, 30).unwrap().iter_days();
+    let invoices = days
+        .take(65)
+        .map(|day| build_invoice_on(&day.to_string(), 1000, day, json!({})));
+    shop.sync(&invoices.collect::<Vec<_>>()).await;
+    (server, shop)
+}
+
+async fn read_top_item(shop: &TestShop, from: &str, to: &str) -> Value {
+    shop.read(&format!("reports?from={from}&to={to}")).await["topItems"][0].take()
+}
+
+#[tokio::test]
+async fn top_items_count_each_day_once_around_whole_months() {
+    let (_server, shop) = start_shop_with_daily_sales().await;
+    let cases = [
+        ("2026-11-01", "2026-11-30", 30),
+        ("2026-11-02", "2026-11-30", 29),
+        ("2026-11-01", "2026-11-29", 29),
+        ("2026-11-10", "2026-11-12", 3),
+        ("2026-11-29", "2026-12-02", 4),
+        ("2026-10-31", "2027-01-01", 63),
+    ];
+    for (from, to, day_count) in cases {
+        let expected =
+            json!({"name": "Cà phê", "qty": f64::from(day_count), "amount": day_count * 1000});
+        assert_eq!(
+            read_top_item(&shop, from, to).await,
+            expected,
+            "{from} to {to}"
+        );
+    }
+}
+
+#[tokio::test]
+async fn later_edit_corrects_the_top_items_of_a_whole_month() {
+    let (server, shop) = start_shop_with_daily_sales().await;
+    build_stale_reports(server.state.clone()).await.unwrap();
+    let edit = build_invoice_on("2026-11-15", 8000, "2026-11-15", json!({"revision": 2}));
+    shop.sync(&[edit]).await;
+    let top_item = read_top_item(&shop, "2026-11-01", "2026-11-30").await;
+    assert_eq!(top_item["amount"], 37_000);
 }
 
 #[tokio::test]
