@@ -11,7 +11,7 @@ const INSET = 32;
 export function HeaderFigure({ label, value, ...figureProps }) {
   const styles = useStyles();
   return (
-    <View>
+    <View accessible>
       <Text variant="caption" color="onHeaderSecondary">
         {label}
       </Text>

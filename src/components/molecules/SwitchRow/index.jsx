@@ -16,6 +16,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }) {
       {...rowProps}
       role="switch"
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       aria-checked={isOn}
       onPress={toggleValue}
       trailing={

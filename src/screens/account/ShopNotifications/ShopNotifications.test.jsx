@@ -23,6 +23,15 @@ test('has every type on except those that the server lists as disabled', async (
   expect(screen.getAllByRole('switch', { checked: true })).toHaveLength(5);
 });
 
+test('gives screen readers the explanation of a switch', async () => {
+  await renderSwitches();
+
+  expect(await screen.findByRole('switch', { name: 'Low stock' })).toHaveProp(
+    'accessibilityHint',
+    'Once a day for each item',
+  );
+});
+
 test('moves a switch before the server answers', async () => {
   await renderSwitches({ [SAVE_ROUTE]: createDeferredReply() });
   await press('Cancelled items', 'switch');

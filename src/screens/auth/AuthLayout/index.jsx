@@ -30,14 +30,14 @@ export function AuthLayout({ title, subtitle, onBack, children }) {
               onPress={onBack}
               style={styles.back}
             />
-            <Image source={logo} style={styles.compactLogo} />
+            <Image accessibilityLabel="" source={logo} style={styles.compactLogo} />
             <Text variant="title" color="onHeader">
               QuanLive
             </Text>
           </View>
         ) : (
           <View style={[styles.brand, { minHeight: Math.min(height * 0.3, 280) }]}>
-            <Image source={logo} style={styles.logo} />
+            <Image accessibilityLabel="" source={logo} style={styles.logo} />
             <Text variant="display" color="onHeader">
               QuanLive
             </Text>

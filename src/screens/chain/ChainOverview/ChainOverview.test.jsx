@@ -144,6 +144,16 @@ describe('shop states', () => {
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
+
+  test('keeps the Connection sheet open when a longer name moves the status pill', async () => {
+    const { emit } = await renderOverview([createShop()]);
+    await press(/Connection details/);
+    const name = 'Mộc Coffee Nguyễn Huỳnh Phương Nghi '.repeat(3).trim();
+    emit('shop:state', createShopState({ name }));
+
+    expect(await screen.findByText(name)).toBeOnTheScreen();
+    expect(screen.getByText('The shop is connected')).toBeOnTheScreen();
+  });
 });
 
 describe('screen states', () => {

@@ -12,13 +12,22 @@ const TEXT_VARIANTS = {
 };
 
 /** A label and an amount, on one line if they fit. `dotColor` ties it to a segment of a chart. */
-export function AmountRow({ label, detail, amount, dotColor, color, isSigned, size = 'medium' }) {
+export function AmountRow({
+  label,
+  detail,
+  amount,
+  dotColor,
+  color,
+  isSigned,
+  size = 'medium',
+  accessible = true,
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { formatMoney, formatSignedMoney } = useFormat();
   return (
-    <View accessible style={styles.row}>
+    <View accessible={accessible} style={styles.row}>
       <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
         <Text variant={TEXT_VARIANTS[size].label} style={styles.labelText}>

@@ -20,10 +20,12 @@ function StaffCard({ totals, onPress }) {
   const { formatMoney } = useFormat();
   const name = totals.staffName || t('shop.unnamedStaff');
   const categories = CATEGORIES.filter((category) => totals[`${category}Count`] > 0);
+  // On Android, an accessible row inside the button would be left out of the button's name.
   return (
     <Touchable onPress={onPress}>
       <Card isList>
         <ListRow
+          accessible={false}
           leading={<Avatar name={name} />}
           title={name}
           subtitle={t('activities.staff.open')}
@@ -34,6 +36,7 @@ function StaffCard({ totals, onPress }) {
           {categories.map((category) => (
             <AmountRow
               key={category}
+              accessible={false}
               size="small"
               label={t(`activities.staff.${category}`, { count: totals[`${category}Count`] })}
               amount={totals[`${category}Amount`]}
