@@ -2,7 +2,8 @@
 import { generateEmail } from '../harness/apiClient.mjs';
 import { agePairingCode } from '../harness/testShop.mjs';
 import { drawPortrait } from '../simulator/photos.mjs';
-import { failRequests, holdRequests, scene } from './scene.mjs';
+import { emulateLargeText } from './largeText.mjs';
+import { failRequests, holdRequests, interceptRequests, scene } from './scene.mjs';
 
 const PHOTO_PATH_PATTERN = /^\/v1\/account\/photo$/;
 const TEAM_PATH_PATTERN = /^\/v1\/team$/;
@@ -50,34 +51,55 @@ const PROFILE_SCENES = {
   'notification-switches': ['notifications.allOn'],
 };
 
-for (const [name, keys] of Object.entries(SIGNED_OUT_SCENES)) {
-  scene(name, async ({ app, capture }) => {
-    await app.open();
-    await app.getField(app.t('auth.email')).waitFor();
-    await tapTexts(app, keys);
-    await capture();
-  });
-}
+const LARGE_TEXT_SCENE_NAMES = [
+  'sign-in',
+  'register-invalid',
+  'link-shop-invalid',
+  'profile',
+  'profile-sign-out',
+  'managers',
+  'invite-manager',
+  'notification-switches',
+];
 
-for (const [name, keys] of Object.entries(NO_SHOP_SCENES)) {
-  scene(name, async ({ app, capture, owner }) => {
-    await app.signIn(owner);
-    await app.getField(app.t('link.pairing.codeLabel')).waitFor();
-    await tapTexts(app, keys);
-    await capture();
-  });
-}
+/** Defines a scene for each entry of `keysByName`. `open` leads to the screen of the first tap. */
+function defineScenes(keysByName, open, namePrefix = '') {
+  for (const [name, keys] of Object.entries(keysByName)) {
+    const defineScene = (title, hasLargeText) =>
+      scene(title, async ({ app, capture, getChain, owner }) => {
+        if (hasLargeText) await emulateLargeText(app);
+        await open(app, { getChain, owner });
+        await tapTexts(app, keys);
+        await capture();
+      });
 
-for (const [name, keys] of Object.entries(PROFILE_SCENES)) {
-  for (const variantName of ['demo', 'long']) {
-    scene(variantName === 'long' ? `long-${name}` : name, async ({ app, capture, getChain }) => {
-      await app.signIn((await getChain(variantName)).owner);
-      await app.openProfile();
-      await tapTexts(app, keys);
-      await capture();
-    });
+    defineScene(namePrefix + name, false);
+    if (LARGE_TEXT_SCENE_NAMES.includes(namePrefix + name)) defineScene(`large-text-${name}`, true);
   }
 }
+
+async function openProfile(app, { owner }) {
+  await app.signIn(owner);
+  await app.openProfile();
+}
+
+defineScenes(SIGNED_OUT_SCENES, async (app) => {
+  await app.open();
+  await app.getField(app.t('auth.email')).waitFor();
+});
+
+defineScenes(NO_SHOP_SCENES, async (app, { owner }) => {
+  await app.signIn(owner);
+  await app.getField(app.t('link.pairing.codeLabel')).waitFor();
+});
+
+defineScenes(PROFILE_SCENES, async (app, { getChain }) => openProfile(app, await getChain()));
+
+defineScenes(
+  PROFILE_SCENES,
+  async (app, { getChain }) => openProfile(app, await getChain('long')),
+  'long-',
+);
 
 scene('sign-in-refused', async ({ app, capture, owner }) => {
   await app.open();
@@ -123,7 +145,7 @@ scene.describe(() => {
     await app.signIn(owner);
   });
 
-  scene('profile-end', async ({ app, capture }) => {
+  scene('profile-one-shop', async ({ app, capture }) => {
     await app.openProfile();
     await capture({ isScrolledToEnd: true });
   });
@@ -165,6 +187,21 @@ scene.describe(() => {
     await app.open();
     await app.openProfile();
     await app.getText(app.t('notifications.blockedTitle')).waitFor();
+    await capture();
+  });
+
+  scene('edit-name-discard', async ({ app, capture }) => {
+    await tapTexts(app, ['profile.title', 'auth.displayName']);
+    await app.getField(app.t('auth.displayName')).fill('Lan');
+    await app.goBack();
+    await app.getText(app.t('common.discard.title')).waitFor();
+    await capture();
+  });
+
+  scene('crash', async ({ app, capture }) => {
+    await interceptRequests(app, TEAM_PATH_PATTERN, (route) => route.fulfill({ json: {} }));
+    await app.openProfile();
+    await app.getText(app.t('common.crash.title')).waitFor();
     await capture();
   });
 

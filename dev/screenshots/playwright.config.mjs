@@ -5,7 +5,7 @@ const config = createPlaywrightConfig('screenshots');
 export default {
   ...config,
   testMatch: '*Scenes.mjs',
-  use: { ...config.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  use: { ...config.use, contextOptions: { reducedMotion: 'reduce' } },
   projects: [
     { name: 'vi', use: { locale: 'vi-VN' } },
     { name: 'en', use: { locale: 'en-US' } },

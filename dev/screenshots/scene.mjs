@@ -1,4 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import memoize from 'lodash/memoize.js';
 import { PHONE_VIEWPORT } from '../harness/playwrightConfig.mjs';
@@ -6,21 +5,30 @@ import { expect, test as baseTest } from '../harness/playwrightFixtures.mjs';
 import { API_HOST } from '../harness/preview.mjs';
 import { LOCAL_DIRECTORY } from '../harness/settings.mjs';
 import { createChain } from './chains.mjs';
+import { findLayoutDefects } from './layoutDefects.mjs';
 
 const OUTPUT_DIRECTORY = path.join(LOCAL_DIRECTORY, 'screenshots');
 const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 640 }];
 const THEMES = ['light', 'dark'];
-/** A spinner never becomes stable. */
-const MAX_CAPTURE_COUNT = 5;
 
-async function takeStableScreenshot(page) {
-  let previousImage = await page.screenshot();
-  for (let count = 1; count < MAX_CAPTURE_COUNT; count += 1) {
-    const image = await page.screenshot();
-    if (image.equals(previousImage)) break;
-    previousImage = image;
+/** Runs in the page. Resolves after three frames in a row without a change to the document. */
+async function waitForLayout(isScrolledToEnd) {
+  const STABLE_FRAME_COUNT = 3;
+  // A list with more pages never reaches its end.
+  const MAX_FRAME_COUNT = 30;
+  let stableFrameCount = 0;
+  const observer = new MutationObserver(() => (stableFrameCount = 0));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+
+  for (let frame = 0; frame < MAX_FRAME_COUNT && stableFrameCount < STABLE_FRAME_COUNT; frame++) {
+    for (const element of isScrolledToEnd ? document.querySelectorAll('div') : []) {
+      if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+    }
+    stableFrameCount += 1;
+    await new Promise(requestAnimationFrame);
   }
-  return previousImage;
+  observer.disconnect();
+  await Promise.allSettled([...document.images].map((image) => image.decode()));
 }
 
 export async function waitForData({ page, t }) {
@@ -58,20 +66,24 @@ export const scene = baseTest.extend({
       return chain;
     }),
 
-  /** Saves the screen in each theme and width. */
+  /** Saves the screen in each theme and width. `isScrolledToEnd` adds "-end" to the name. */
   capture: ({ app }, provide, { title, project }) =>
     provide(async ({ isLoading, isScrolledToEnd } = {}) => {
       const { page } = app;
+      const sceneName = isScrolledToEnd ? `${title}-end` : title;
       if (!isLoading) await waitForData(app);
-      await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+
       for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
-        if (isScrolledToEnd) await page.mouse.move(viewport.width / 2, viewport.height / 2);
-        if (isScrolledToEnd) await page.mouse.wheel(0, 10_000);
+        await page.evaluate(waitForLayout, isScrolledToEnd);
+        const defects = await page.evaluate(findLayoutDefects);
+        expect.soft(defects, `${sceneName} at width ${viewport.width}`).toEqual([]);
+
         for (const colorScheme of THEMES) {
           await page.emulateMedia({ colorScheme });
-          const name = [title, project.name, colorScheme, viewport.width, 'png'].join('.');
-          await writeFile(path.join(OUTPUT_DIRECTORY, name), await takeStableScreenshot(page));
+          await page.evaluate(waitForLayout);
+          const name = [sceneName, project.name, colorScheme, viewport.width, 'png'].join('.');
+          await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name) });
         }
       }
     }),

@@ -1,9 +1,14 @@
 // Every data screen in every state that the screens share.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createApiClient } from '../harness/apiClient.mjs';
-import { getTimestamp } from '../harness/changes.mjs';
+import { buildInvoiceChange, getTimestamp } from '../harness/changes.mjs';
 import { ageLastSync } from '../harness/testShop.mjs';
 import { DETAIL_SCREENS, TOP_SCREENS } from './dataScreens.mjs';
+import { emulateLargeText } from './largeText.mjs';
 import { failRequests, holdRequests, interceptRequests, scene, waitForData } from './scene.mjs';
+
+// The app marks data as outdated only from this age.
+const MIN_OUTDATED_AGE_MS = 15_000;
 
 async function openScreen(app, { open }, { owner, cafe }) {
   await app.signIn(owner);
@@ -21,10 +26,13 @@ for (const screen of [...TOP_SCREENS, ...DETAIL_SCREENS]) {
   scene(`long-${name}`, async ({ app, capture, getChain }) => {
     await openScreen(app, screen, await getChain('long'));
     await capture();
+    await capture({ isScrolledToEnd: true });
   });
 
-  scene(`long-${name}-end`, async ({ app, capture, getChain }) => {
+  scene(`large-text-${name}`, async ({ app, capture, getChain }) => {
+    await emulateLargeText(app);
     await openScreen(app, screen, await getChain('long'));
+    await capture();
     await capture({ isScrolledToEnd: true });
   });
 
@@ -89,6 +97,21 @@ for (const screen of TOP_SCREENS) {
 
   scene(`${screen.name}-never-synced`, async ({ app, capture, createShop, owner }) => {
     await openScreen(app, screen, { owner, cafe: await createShop({ hasSynced: false }) });
+    await capture();
+  });
+}
+
+// A new invoice makes these screens request their data again.
+for (const screen of TOP_SCREENS.filter(({ name }) => /sales|chain-report/.test(name))) {
+  scene(`${screen.name}-updating`, async ({ app, capture, createShop, owner }) => {
+    const shop = await createShop({ reportingEnabled: true });
+    await shop.sendChanges([buildInvoiceChange(1_250_000)]);
+    await openScreen(app, screen, { owner, cafe: shop });
+    await waitForData(app);
+    await sleep(MIN_OUTDATED_AGE_MS);
+    await holdRequests(app, screen.pathPattern);
+    await shop.sendChanges([buildInvoiceChange(85_000)]);
+    await app.getText(app.t('connection.updating')).waitFor();
     await capture();
   });
 }
