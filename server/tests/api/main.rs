@@ -9,7 +9,6 @@ mod cleanup;
 mod command_line;
 mod cors;
 mod database_outage;
-mod delivery_cleanup;
 mod ingest_groups;
 mod inventory;
 mod invitations;

@@ -5,10 +5,10 @@ use quanlive_server::shops::provisioning::rotate_agent_key;
 use reqwest::Method;
 use serde_json::json;
 
-use crate::support::assert_fields;
 use crate::support::changes::*;
 use crate::support::client::send_request;
 use crate::support::shop::start_shop;
+use crate::support::{assert_fields, collect_field};
 
 #[tokio::test]
 async fn accepted_batch_advances_the_sequence() {
@@ -135,7 +135,7 @@ async fn changes_apply_in_array_order() {
     ])
     .await;
     assert_eq!(
-        crate::support::collect_field(&shop.read("tables").await["items"], "id"),
+        collect_field(&shop.read("tables").await["items"], "id"),
         json!(["T2"])
     );
 }
