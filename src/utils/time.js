@@ -27,10 +27,13 @@ const DAY_PATTERNS = {
   },
 };
 
+// Chromium-based shop software reports this alias, which is not among iOS's known timezone names.
+const CANONICAL_TIMEZONES = { 'Asia/Saigon': 'Asia/Ho_Chi_Minh' };
+
 const getWallClockFormat = memoize(
-  (timeZone) =>
+  (timezone) =>
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: CANONICAL_TIMEZONES[timezone] ?? timezone,
       hour12: false,
       year: 'numeric',
       month: '2-digit',
