@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useShop, useShopsStore, useShowNotice } from '../hooks';
+import { useShopsStore, useShowNotice } from '../hooks';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 /** Returns the routes to place above Chain overview for a push. */
@@ -32,7 +32,7 @@ export function usePushNavigation(navigationRef, isReady) {
     session,
   } = useRuntime();
   const tap = useStore(store, ({ pendingTap }) => pendingTap);
-  const hasShop = useShop(tap?.shopId, () => true);
+  const hasShop = useShopsStore(({ shopIds }) => shopIds.includes(tap?.shopId));
   // A cached list can predate the access, so only a list received after the tap can deny it.
   const hasNewerList = useShopsStore(({ listCount }) => listCount > tap?.listCount);
 

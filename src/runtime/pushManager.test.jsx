@@ -142,6 +142,13 @@ describe('a tap', () => {
     await waitFor(() => expect(getRoute().name).toBe('Inventory'));
   });
 
+  test('on a deep link whose shopId names a property of Object shows a notice', async () => {
+    const { device } = await renderApp();
+    act(() => device.openLink({ shopId: 'constructor', targetRef: '' }));
+
+    expect(await screen.findByText('You no longer have access to this shop.')).toBeOnTheScreen();
+  });
+
   test('on a deep link opens the shop', async () => {
     const { device, getRoute } = await renderApp();
     act(() => device.openLink({ shopId: SHOP_ID, targetRef: '' }));
