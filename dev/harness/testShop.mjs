@@ -1,9 +1,8 @@
 import { Agent } from '../simulator/agent.mjs';
+import { HOUR_MS } from '../simulator/time.mjs';
 import { linkShop } from './apiClient.mjs';
 import { buildShopChange } from './changes.mjs';
 import { runQuery } from './database.mjs';
-
-const HOUR_MS = 3_600_000;
 
 /**
  * A fixed-offset timezone in which it is now between 19:00 and 20:00. No shift day and no calendar

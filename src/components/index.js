@@ -15,7 +15,7 @@ export { Skeleton } from './atoms/Skeleton';
 export { StaleTheme } from './atoms/StaleTheme';
 export { Text } from './atoms/Text';
 export { Touchable } from './atoms/Touchable';
-export { Callout, ErrorCallout } from './molecules/Callout';
+export { Callout } from './molecules/Callout';
 export { ChangePill } from './molecules/ChangePill';
 export { ChipGroup } from './molecules/ChipGroup';
 export { ConfirmDialog } from './molecules/ConfirmDialog';

@@ -93,8 +93,9 @@ export function useResource(resource, options = {}) {
       const cachedBefore = client.getQueryData(queryKey);
       const shopsBefore = stores.shops.getState();
       const response = await api.get(resource.url, { params: resource.params, signal });
-      if (resource.topics && !resource.shopId)
+      if (resource.topics && !resource.shopId) {
         return addChainState(response, resource, shopsBefore);
+      }
       return keepNewerRows(response, cachedBefore, client.getQueryData(queryKey));
     },
   });

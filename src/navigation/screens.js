@@ -14,7 +14,13 @@ import { SignIn } from '../screens/auth/SignIn';
 import { AcceptInvitation } from '../screens/chain/AcceptInvitation';
 import { ChainOverview } from '../screens/chain/ChainOverview';
 import { LinkShop } from '../screens/chain/LinkShop';
-import { shopScreens } from './shopScreens';
+import { ChainReport } from '../screens/reports/ChainReport';
+import { InvoiceDetail } from '../screens/shop/InvoiceDetail';
+import { MemberDetail } from '../screens/shop/MemberDetail';
+import { ShiftSummary } from '../screens/shop/ShiftSummary';
+import { ShopTabs } from '../screens/shop/ShopTabs';
+import { StaffActivities } from '../screens/shop/StaffActivities';
+import { TableDetail } from '../screens/shop/TableDetail';
 
 // The first screen of each group is its initial route.
 export const signedOutScreens = { SignIn, Register, ForgotPassword };
@@ -23,7 +29,13 @@ export const signedInScreens = {
   ChainOverview,
   LinkShop,
   AcceptInvitation,
-  ...shopScreens,
+  Shop: ShopTabs,
+  TableDetail,
+  InvoiceDetail,
+  StaffActivities,
+  ShiftSummary,
+  MemberDetail,
+  ChainReport,
   Profile,
   EditName,
   ChangePassword,

@@ -3,7 +3,7 @@ import { getAccount, updateAccount } from '../api/account';
 import { signOut } from '../api/auth';
 import { createApiClient } from '../api/client';
 import { startLiveSync } from '../realtime/liveSync';
-import { reconcileQueriesWithShops } from '../stores/queryClient';
+import { reconcileQueriesWithShops } from '../stores/queryReconciliation';
 import { createSessionStorage } from './sessionStorage';
 
 const SIGN_OUT_RETRY_INTERVAL_MS = 30_000;

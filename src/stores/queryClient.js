@@ -1,5 +1,4 @@
 import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
-import { ACCOUNT_SCOPE, getShopScope } from '../api/resources';
 
 const RETENTION_MS = 24 * 60 * 60 * 1000;
 
@@ -38,42 +37,3 @@ export const createQueryClient = () =>
       mutations: { gcTime: 0, networkMode: 'always' },
     },
   });
-
-/** Drops or invalidates the screen data that a change from `previous` to `shop` affects. */
-function reconcileShop(queryClient, previous, shop) {
-  const queryKey = getShopScope(previous.id);
-  if (!shop) {
-    queryClient.removeQueries({ queryKey });
-    queryClient.resetQueries({ queryKey: ACCOUNT_SCOPE });
-    return;
-  }
-  if (shop.reportingEnabled !== previous.reportingEnabled) {
-    const predicate = ({ meta }) => Boolean(meta?.requiresReporting);
-    queryClient.resetQueries({ queryKey, predicate });
-    queryClient.resetQueries({ queryKey: ACCOUNT_SCOPE, predicate });
-  }
-  if (shop.shiftDay !== previous.shiftDay) {
-    queryClient.resetQueries({ queryKey, predicate: ({ meta }) => Boolean(meta?.isDayBound) });
-  }
-  // The version decreases when the server is restored from a backup.
-  if (shop.shiftDay !== previous.shiftDay || shop.version < previous.version) {
-    queryClient.invalidateQueries({ queryKey });
-  } else if (shop.agentStatus !== previous.agentStatus) {
-    // Table clocks stop while the shop is offline.
-    const predicate = ({ meta }) => Boolean(meta?.topics?.includes('tables'));
-    queryClient.invalidateQueries({ queryKey, predicate });
-  }
-}
-
-/** Keeps screen data consistent with the shop summaries. Returns a function that stops it. */
-export function reconcileQueriesWithShops(queryClient, shopsStore) {
-  return shopsStore.subscribe(({ shopsById, shopIds }, previous) => {
-    for (const previousShop of Object.values(previous.shopsById)) {
-      const shop = shopsById[previousShop.id];
-      if (shop !== previousShop) reconcileShop(queryClient, previousShop, shop);
-    }
-    if (shopIds.length > previous.shopIds.length) {
-      queryClient.invalidateQueries({ queryKey: ACCOUNT_SCOPE });
-    }
-  });
-}

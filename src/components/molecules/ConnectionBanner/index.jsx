@@ -40,16 +40,19 @@ export function ConnectionBanner({ resource, style }) {
       />
     );
   }
-  if (resource.error)
+  if (resource.error) {
     return <ErrorCallout error={resource.error} action={retryAction} style={style} />;
+  }
 
   const quietProps = { isInline: true, tone: 'neutral', icon: 'sync-outline', style };
-  if (status === 'reconnecting')
+  if (status === 'reconnecting') {
     return <Callout {...quietProps} message={t('connection.reconnecting')} />;
-  if (resource.isOutdated)
+  }
+  if (resource.isOutdated) {
     return (
       <SavedTimeCallout {...quietProps} resource={resource} title={t('connection.updating')} />
     );
+  }
   if (!shopStatus || ['online', 'unknown'].includes(shopStatus.state)) return null;
   return (
     <Callout

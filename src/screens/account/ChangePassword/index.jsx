@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'superstruct';
+import { object } from 'superstruct';
 import { changePassword } from '../../../api/account';
 import { Callout, FormField, FormScreen } from '../../../components';
 import { useApiForm, useShowNotice } from '../../../hooks';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { passwordSchema } from '../../../utils/validation';
 
-const schema = v.object({ currentPassword: passwordSchema, newPassword: passwordSchema });
+const schema = object({ currentPassword: passwordSchema, newPassword: passwordSchema });
 
 export function ChangePassword({ navigation }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'superstruct';
+import { object } from 'superstruct';
 import { deleteAccount } from '../../../api/account';
 import { Card, FormField, FormScreen, ListRow } from '../../../components';
 import { useAccount, useApiForm, useShowNotice } from '../../../hooks';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { passwordSchema } from '../../../utils/validation';
 
-const schema = v.object({ password: passwordSchema });
+const schema = object({ password: passwordSchema });
 
 export function DeleteAccount() {
   const { t } = useTranslation();

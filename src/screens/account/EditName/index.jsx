@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'superstruct';
+import { object } from 'superstruct';
 import { updateAccount } from '../../../api/account';
 import { FormField, FormScreen } from '../../../components';
 import { useAccount, useApiForm } from '../../../hooks';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { displayNameSchema } from '../../../utils/validation';
 
-const schema = v.object({ displayName: displayNameSchema });
+const schema = object({ displayName: displayNameSchema });
 
 export function EditName({ navigation }) {
   const { t } = useTranslation();

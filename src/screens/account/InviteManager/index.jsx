@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'superstruct';
+import { object } from 'superstruct';
 import { createInvitation } from '../../../api/team';
 import { FormField, FormScreen } from '../../../components';
 import { useApiForm, useOwnedShops, useShowNotice } from '../../../hooks';
@@ -7,7 +7,7 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 import { emailSchema, shopIdsSchema } from '../../../utils/validation';
 import { ShopChecklist } from '../ShopChecklist';
 
-const schema = v.object({ email: emailSchema, shopIds: shopIdsSchema });
+const schema = object({ email: emailSchema, shopIds: shopIdsSchema });
 
 export function InviteManager({ navigation }) {
   const { t } = useTranslation();

@@ -17,8 +17,9 @@ export function PhotoErrorDialog({ change }) {
 
   let action = { label: t('photo.chooseAnother'), onPress: choosePhoto };
   if (canRetry) action = { label: t('common.tryAgain'), onPress: retryUpload };
-  if (error.code === 'photo_permission')
+  if (error.code === 'photo_permission') {
     action = { label: t('common.openSettings'), onPress: openPhotoSettings };
+  }
 
   return (
     <Dialog

@@ -24,8 +24,9 @@ import useStyles from './styles';
 const MAX_NAMED_SHOP_COUNT = 2;
 
 function describeShops(t, ownedShops, shopIds) {
-  if (shopIds.length > MAX_NAMED_SHOP_COUNT)
+  if (shopIds.length > MAX_NAMED_SHOP_COUNT) {
     return t('common.shopCount', { count: shopIds.length });
+  }
   return ownedShops
     .filter(({ id }) => shopIds.includes(id))
     .map(({ name }) => name)

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'superstruct';
+import { object } from 'superstruct';
 import { Button, DiscardGuard, FormSubmit } from '../../../components';
 import { useApiForm } from '../../../hooks';
 import { shopIdsSchema } from '../../../utils/validation';
 import { ShopChecklist } from '../ShopChecklist';
 
-const schema = v.object({ shopIds: shopIdsSchema });
+const schema = object({ shopIds: shopIdsSchema });
 
 export function ManagerShopsForm({ shops, shopIds, isRemoving, onSave, onRemove }) {
   const { t } = useTranslation();

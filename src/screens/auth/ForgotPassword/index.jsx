@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as v from 'superstruct';
+import { object } from 'superstruct';
 import { requestPasswordReset } from '../../../api/auth';
 import { Button, Callout, FormField, FormSubmit } from '../../../components';
 import { useApiForm } from '../../../hooks';
@@ -8,7 +8,7 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 import { emailSchema } from '../../../utils/validation';
 import { AuthLayout } from '../AuthLayout';
 
-const schema = v.object({ email: emailSchema });
+const schema = object({ email: emailSchema });
 
 export function ForgotPassword({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'superstruct';
+import { object } from 'superstruct';
 import { register } from '../../../api/auth';
 import { DiscardGuard, FormField, FormSubmit, LinkPrompt } from '../../../components';
 import { useApiForm } from '../../../hooks';
@@ -7,7 +7,7 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 import { displayNameSchema, emailSchema, passwordSchema } from '../../../utils/validation';
 import { AuthLayout } from '../AuthLayout';
 
-const schema = v.object({
+const schema = object({
   displayName: displayNameSchema,
   email: emailSchema,
   password: passwordSchema,

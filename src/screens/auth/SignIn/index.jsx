@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as v from 'superstruct';
+import { object } from 'superstruct';
 import { signIn } from '../../../api/auth';
 import { Button, Callout, FormField, FormSubmit, LinkPrompt } from '../../../components';
 import { useApiForm, useSession } from '../../../hooks';
@@ -8,7 +8,7 @@ import { emailSchema, passwordSchema } from '../../../utils/validation';
 import { AuthLayout } from '../AuthLayout';
 import useStyles from './styles';
 
-const schema = v.object({ email: emailSchema, password: passwordSchema });
+const schema = object({ email: emailSchema, password: passwordSchema });
 
 export function SignIn({ navigation }) {
   const styles = useStyles();

@@ -21,7 +21,8 @@ import { ShopCard } from '../ShopCard';
 import { ListControls } from './ListControls';
 import { OverviewSkeleton } from './OverviewSkeleton';
 import { TopBar } from './TopBar';
-import { useShopList, useShopsResource } from './useShopList';
+import { useShopList } from './useShopList';
+import { useShopsResource } from './useShopsResource';
 import useStyles from './styles';
 
 // Anchoring to a card would make the list jump when shops are reordered or filtered.

@@ -1,7 +1,6 @@
 import orderBy from 'lodash/orderBy';
 import { useState } from 'react';
-import { useRefresh, useShopsStore } from '../../../hooks';
-import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useShopsStore } from '../../../hooks';
 import { selectShops } from '../../../stores/shopsStore';
 import { hasIncompleteFigures, hasSyncWarning } from '../../../utils/shopStatus';
 import { normalizeSearchText } from '../../../utils/text';
@@ -35,14 +34,4 @@ export function useShopList() {
   });
 
   return { shopIds, shopCount, hasControls, searchText, setSearchText, view, setView };
-}
-
-/** Presents the list of shops as a resource, for the shared state components. */
-export function useShopsResource() {
-  const { session } = useRuntime();
-  const { isLoaded, loadError } = useShopsStore(({ isLoaded, loadError }) => ({
-    isLoaded,
-    loadError,
-  }));
-  return { ...useRefresh(session.reconnect), data: isLoaded || undefined, error: loadError };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as v from 'superstruct';
+import { object } from 'superstruct';
 import {
   FormSubmit,
   Header,
@@ -17,7 +17,7 @@ import { codeSchema } from '../../../utils/validation';
 import { CodeField } from '../CodeField';
 import useStyles from './styles';
 
-const schema = v.object({ code: codeSchema });
+const schema = object({ code: codeSchema });
 
 /**
  * The screen for a pairing or an invitation code. `textKey` prefixes its translation keys, and

@@ -78,7 +78,7 @@ function UnlockedReport({ today, navigation }) {
 export function ChainReport({ navigation }) {
   const { t } = useTranslation();
   const isStale = isDisconnected(useConnectionStatus());
-  const { shopCount, ...chain } = useShopsStore((state) => {
+  const { shopCount, today } = useShopsStore((state) => {
     const shops = selectReportingShops(state);
     return {
       shopCount: shops.length,
@@ -94,7 +94,7 @@ export function ChainReport({ navigation }) {
           subtitle={shopCount > 0 && t('common.shopCount', { count: shopCount })}
         />
         {shopCount > 0 ? (
-          <UnlockedReport {...chain} navigation={navigation} />
+          <UnlockedReport today={today} navigation={navigation} />
         ) : (
           <LockedNotice message={t('reports.chain.locked')} />
         )}

@@ -3,7 +3,7 @@ import { Callout, Card, ListRow, SectionHeader } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { TotalsCard } from '../AmountRow';
 
-const MATCH_LOOK = { tone: 'success', icon: 'checkmark-circle-outline' };
+const MATCH_APPEARANCE = { tone: 'success', icon: 'checkmark-circle-outline' };
 
 export function CashCheck({ shift: { expectedCash, countedCash, cashDifference } }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function CashCheck({ shift: { expectedCash, countedCash, cashDifference }
     <>
       <SectionHeader title={t('shift.cash.title')} />
       {cashDifference === 0 ? (
-        <Callout {...MATCH_LOOK} title={t('shift.cash.matches')} />
+        <Callout {...MATCH_APPEARANCE} title={t('shift.cash.matches')} />
       ) : (
         <Callout
           title={t(cashDifference < 0 ? 'shift.cash.short' : 'shift.cash.over', { amount })}
@@ -34,7 +34,7 @@ function SyncResult({ shift: { unsyncedRevenue, unsyncedInvoiceCount } }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   if (unsyncedRevenue === 0 && unsyncedInvoiceCount === 0) {
-    return <Callout {...MATCH_LOOK} title={t('shift.sync.matches')} />;
+    return <Callout {...MATCH_APPEARANCE} title={t('shift.sync.matches')} />;
   }
 
   // Revenue decides the wording; the count does only when revenue agrees.
