@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
 import { SESSION_KEY } from '../../src/runtime/sessionStorage';
@@ -12,7 +12,6 @@ import { createAccount, TOKEN } from './fixtures/account';
 const servers = [];
 
 afterEach(async () => {
-  cleanup();
   const stoppedServers = servers.splice(0);
   await Promise.all(stoppedServers.map((server) => server.stop()));
   const exchanges = stoppedServers.flatMap((server) => server.exchanges);
@@ -81,24 +80,27 @@ export async function renderApp({
     setOnline: (isOnline) => act(() => device.network.set(isOnline)),
     setForeground: (isForeground) => act(() => device.appState.set(isForeground)),
     getRoute: () => runtime.navigationRef.getCurrentRoute(),
-    async navigate(name, params) {
-      await waitFor(() => expect(runtime.stores.shops.getState().isLoaded).toBe(true));
-      act(() => runtime.navigationRef.navigate(name, params));
-    },
+    navigate: (name, params) =>
+      waitFor(() => {
+        expect(runtime.stores.shops.getState().isLoaded).toBe(true);
+        act(() => runtime.navigationRef.navigate(name, params));
+      }),
   };
   if (route) await app.navigate(...route);
   return app;
 }
 
+// These helpers act inside waitFor, which also covers the updates that follow in microtasks.
+
 /** Waits for the control with this accessible name, and presses it. */
 export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await waitFor(() => void fireEvent.press(screen.getByRole(role, { name })));
 }
 
 /** Types into each field, by its label. */
 export async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    await waitFor(() => void fireEvent.changeText(screen.getByLabelText(label), text));
   }
 }
 

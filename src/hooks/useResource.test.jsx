@@ -2,29 +2,23 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createDeferredReply,
   createErrorReply,
-  createShop,
   createShopState,
   press,
   renderApp,
   SHOP_ID,
 } from '../../dev/testing';
+import {
+  createInventoryItem,
+  createStateAtVersion,
+  INVENTORY_ROUTE,
+} from '../../dev/testing/shopScreens';
 import { createShopResource } from '../api/resources';
 import { ConnectionBanner, DataState, Text } from '../components';
 import { signedInScreens } from '../navigation/screens';
 import { CACHE_KEY } from '../stores/deviceCache';
 import { useResource } from './useResource';
 
-const LIST_ROUTE = 'GET /v1/shops/{shopId}/inventory';
-
-const createItem = (id, onHand) => ({
-  id,
-  name: id,
-  unit: 'kg',
-  onHand,
-  minLevel: 0,
-  isLow: false,
-  updatedAt: '2027-01-10T12:00:00Z',
-});
+const createItem = (id, onHand) => createInventoryItem(id, id, { onHand });
 const createList = (version, milkOnHand) => ({
   version,
   items: [createItem('milk', milkOnHand), createItem('tea', 5)],
@@ -36,11 +30,6 @@ const createPatch = (previousVersion, version, milkOnHand) => ({
   items: [createItem('milk', milkOnHand)],
   removedIds: [],
 });
-const createVersionedState = (version) =>
-  createShopState({
-    version,
-    topicVersions: { ...createShop().topicVersions, inventory: version },
-  });
 
 signedInScreens.ResourceProbe = function ResourceProbe({ route }) {
   const resource = useResource(
@@ -59,21 +48,21 @@ signedInScreens.ResourceProbe = function ResourceProbe({ route }) {
 async function renderProbe({ options, ...appOptions } = {}) {
   const app = await renderApp({
     route: ['ResourceProbe', { shopId: SHOP_ID, options }],
-    routes: { [LIST_ROUTE]: createList(1, 10) },
+    routes: { [INVENTORY_ROUTE]: createList(1, 10) },
     ...appOptions,
   });
   await screen.findByText('milk 10');
   return {
     ...app,
-    setList: (reply) => app.server.setRoutes({ [LIST_ROUTE]: reply }),
-    getRequestCount: () => app.server.getRequests(LIST_ROUTE).length,
+    setList: (reply) => app.server.setRoutes({ [INVENTORY_ROUTE]: reply }),
+    getRequestCount: () => app.server.getRequests(INVENTORY_ROUTE).length,
   };
 }
 
 test('patches consecutive events without a request', async () => {
   const { emit, getRequestCount } = await renderProbe();
   for (let version = 2; version <= 101; version += 1) {
-    emit('shop:state', createVersionedState(version));
+    emit('shop:state', createStateAtVersion(version));
     emit('inventory:change', createPatch(version - 1, version, version));
   }
 
@@ -92,8 +81,11 @@ test('refetches after an event that skips a version', async () => {
 test('refetches once for 100 summaries with versions that it missed', async () => {
   const { emitter, getRequestCount, setList } = await renderProbe();
   setList(createList(101, 7));
-  for (let version = 2; version <= 101; version += 1)
-    emitter.emit('shop:state', createVersionedState(version));
+  act(() => {
+    for (let version = 2; version <= 101; version += 1) {
+      emitter.emit('shop:state', createStateAtVersion(version));
+    }
+  });
 
   await screen.findByText('milk 7');
   expect(getRequestCount()).toBe(2);
@@ -104,7 +96,7 @@ test('refetches during an unbroken stream of events', async () => {
   let version = 1;
   setList(() => createList(version, 7));
   const timer = setInterval(
-    () => emitter.emit('shop:state', createVersionedState((version += 1))),
+    () => emitter.emit('shop:state', createStateAtVersion((version += 1))),
     10,
   );
 
@@ -122,7 +114,7 @@ test('refetches when the shift day changes', async () => {
 test('refetches after a reconnect', async () => {
   const { emitter, setList } = await renderProbe();
   setList(createList(1, 7));
-  emitter.disconnect();
+  act(() => emitter.disconnect());
 
   expect(await screen.findByText('milk 7')).toBeOnTheScreen();
 });
@@ -156,7 +148,7 @@ test('keeps a patched row when an older response arrives after the event', async
 test('keeps its data beside the cause of a failed refetch', async () => {
   const { emit, setList } = await renderProbe();
   setList(createErrorReply(500, 'internal_error'));
-  emit('shop:state', createVersionedState(2));
+  emit('shop:state', createStateAtVersion(2));
 
   await screen.findByText('The server had a problem');
   expect(screen.getByText('milk 10')).toBeOnTheScreen();
@@ -174,10 +166,10 @@ test('shows its data from the device after a restart without a network', async (
 test('treats shop_not_found as lost access and removes the shop from the device', async () => {
   const { device, emit, server } = await renderProbe();
   server.setRoutes({
-    [LIST_ROUTE]: createErrorReply(404, 'shop_not_found'),
+    [INVENTORY_ROUTE]: createErrorReply(404, 'shop_not_found'),
     'GET /v1/shops': { shops: [] },
   });
-  emit('shop:state', createVersionedState(2));
+  emit('shop:state', createStateAtVersion(2));
 
   await screen.findByText('You no longer have access to this shop.');
   expect(device.cacheStorage.values.get(CACHE_KEY)).not.toContain(SHOP_ID);

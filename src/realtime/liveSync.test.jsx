@@ -27,7 +27,7 @@ async function renderLiveApp() {
 
 test('reconnects after a server-side disconnect and fetches the sale that it missed', async () => {
   const { emitter, server } = await renderLiveApp();
-  emitter.disconnect();
+  act(() => emitter.disconnect());
   server.setRoutes(createShopsRoute(150_000));
 
   await waitForRevenue('150,000 ₫');
@@ -91,7 +91,7 @@ test('refetches when the phone is back online', async () => {
 test('stays signed in through a 503 and recovers with Try again', async () => {
   const { emitter, server } = await renderLiveApp();
   server.setRoutes({ [SHOPS_ROUTE]: createErrorReply(503, 'service_unavailable') });
-  emitter.disconnect();
+  act(() => emitter.disconnect());
   await screen.findByText("Can't reach the server. Showing figures saved at 19:42.");
 
   server.setRoutes(createShopsRoute(150_000));
@@ -135,7 +135,7 @@ test('leaves a lost shop for Chain overview, with a notice', async () => {
 test('returns to Sign in when the socket is refused as session_expired', async () => {
   const { emitter } = await renderLiveApp();
   emitter.refusal = 'session_expired';
-  emitter.disconnect();
+  act(() => emitter.disconnect());
 
   expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createDeferredReply,
   createErrorReply,
@@ -86,7 +86,7 @@ describe.each([...SHOP_SCREENS, CHAIN_REPORT])('%s', (name, route, pattern, text
     await screen.findByText(text);
     app.setForeground(false);
     await waitFor(() => expect(device.cacheStorage.values.get('cache')).toContain('"queryHash"'));
-    cleanup();
+    screen.unmount();
     device.network.set(false);
     device.appState.set(true);
     const { server } = await renderApp({ route, device });

@@ -279,9 +279,11 @@ describe('live updates', () => {
     const requestCount = server.getRequests('GET /v1/shops').length;
     device.cacheStorage.setItem.mockClear();
     getInitials.mockClear();
-    for (let revenue = 1; revenue <= 100; revenue += 1) {
-      emitter.emit('shop:state', createShopState({ name: 'Shop 1', revenue }));
-    }
+    act(() => {
+      for (let revenue = 1; revenue <= 100; revenue += 1) {
+        emitter.emit('shop:state', createShopState({ name: 'Shop 1', revenue }));
+      }
+    });
 
     await waitFor(() => expect(screen.getByText('100 ₫')).toBeOnTheScreen());
     expect(getRenderedNames().length).toBeLessThanOrEqual(2);
