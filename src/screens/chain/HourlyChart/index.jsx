@@ -43,6 +43,16 @@ export function HourlyChart({ hours }) {
           </View>
         ))}
       </View>
+      {peak.revenue <= 0 && !hasLastWeek && (
+        <Text
+          variant="caption"
+          color="onHeaderSecondary"
+          maxFontSizeMultiplier={1.1}
+          style={styles.emptyMessage}
+        >
+          {summary}
+        </Text>
+      )}
       <View style={styles.labels}>
         {chunk(hours, labelInterval).map((span) => (
           <View key={span[0].hour} style={{ flex: span.length }}>

@@ -13,5 +13,6 @@ export default createStyles(({ colors, spacing }) => ({
   },
   todayBar: { width: '100%', borderRadius: 5, backgroundColor: colors.headerBar },
   narrowBar: { width: '62%' },
+  emptyMessage: { position: 'absolute', top: spacing.md, left: 0, right: 0 },
   labels: { flexDirection: 'row' },
 }));

@@ -21,6 +21,8 @@ import { PaymentSplit } from '../../shop/PaymentSplit';
 import { RevenueChart } from '../RevenueChart';
 import useStyles from './styles';
 
+const SKELETON_BAR_HEIGHTS = [76, 68, 84, 80, 100, 120, 92];
+
 function ShareButton({ createFile }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -121,8 +123,16 @@ export function ReportSkeleton() {
   const styles = useStyles();
   return (
     <View style={styles.skeleton}>
-      <Skeleton height={320} radius={16} />
-      <Skeleton height={66} radius={16} />
+      <Card style={styles.skeleton}>
+        <Skeleton width="45%" />
+        <Skeleton width="70%" height={28} radius={10} />
+        <View style={styles.skeletonBars}>
+          {SKELETON_BAR_HEIGHTS.map((height) => (
+            <Skeleton key={height} width="11%" height={height} radius={8} />
+          ))}
+        </View>
+        <Skeleton height={48} radius={14} />
+      </Card>
       <ListSkeleton rowCount={3} />
     </View>
   );

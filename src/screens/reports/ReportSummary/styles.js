@@ -15,4 +15,10 @@ export default createStyles(({ spacing, touchTarget }) => ({
   comparisonText: { flexGrow: 1, flexBasis: 0 },
   fullWidth: { flexBasis: '100%' },
   skeleton: { gap: spacing.md },
+  skeletonBars: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    marginVertical: spacing.lg,
+  },
 }));
