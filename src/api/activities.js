@@ -6,7 +6,8 @@ const topics = ['activities'];
 export const getActivitiesResource = (shopId, { type, staffName, range, untilId }) =>
   createShopResource(shopId, ['activities'], {
     topics,
-    params: { type, staffName, ...range },
+    // The server ignores an empty parameter, and takes a space for the empty name.
+    params: { type, staffName: staffName === '' ? ' ' : staffName, ...range },
     firstPageParams: { untilId },
   });
 

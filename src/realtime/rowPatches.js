@@ -3,8 +3,8 @@ export function applyRowPatch(list, { items, removedIds, version }) {
   const rowsById = new Map([...list.items, ...items].map((row) => [row.id, row]));
   removedIds.forEach((id) => rowsById.delete(id));
   const patchedList = { ...list, items: [...rowsById.values()], version };
-  // The first occupied table starts a clock, whose next tick only a response can tell.
-  if (list.refreshInSeconds === null && items.some(({ state }) => state === 'occupied')) {
+  // The first open session starts a clock, whose next tick only a response can tell.
+  if (list.refreshInSeconds === null && items.some(({ state }) => state !== 'free')) {
     patchedList.refreshInSeconds = 0;
   }
   return patchedList;

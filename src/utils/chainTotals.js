@@ -8,14 +8,21 @@ import { getSyncState, hasShiftDayEnded } from './shopStatus';
 const MIN_HOUR_COUNT = 12;
 
 /**
+ * Returns the latest shift day of `shops`, which leaves no sale out. A shop with a wrong clock
+ * counts only if every shop has one.
+ */
+export function getChainShiftDay(shops) {
+  const accurateShops = shops.filter((shop) => !shop.hasClockWarning);
+  return max((accurateShops.length > 0 ? accurateShops : shops).map((shop) => shop.shiftDay));
+}
+
+/**
  * Returns the shops whose sales belong to the day shown. Cached summaries can be from different
  * shift days, and an ended day is never added to a current one.
  */
 function selectShopsOfDay(shops, connectionStatus, serverNow) {
   const currentShops = shops.filter((shop) => !hasShiftDayEnded(shop, connectionStatus, serverNow));
-  const shiftDay = max(
-    (currentShops.length > 0 ? currentShops : shops).map((shop) => shop.shiftDay),
-  );
+  const shiftDay = getChainShiftDay(currentShops.length > 0 ? currentShops : shops);
   const isPastDay = currentShops.length === 0;
   const dayShops = isPastDay ? shops.filter((shop) => shop.shiftDay === shiftDay) : currentShops;
   return { dayShops, shiftDay, isPastDay };

@@ -1,10 +1,10 @@
-/** Folds case and accents for search: "Đường" becomes "duong", from NFC or NFD. */
+/** Folds case and accents for search: "Đường" becomes "duong", from NFC or NFD, also if typed with ð. */
 export function normalizeSearchText(text) {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/đ/g, 'd')
+    .replace(/[đð]/g, 'd')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -28,11 +28,12 @@ function createReportFile(t, { title, report, warnings, extraTables }) {
     'averageInvoiceAmount',
     'cancelledAmount',
   ];
+  const notes = [...warnings, report.hasPaymentMismatch && t('reports.mismatch')].filter(Boolean);
   const tables = [
     [
       [t('reports.csv.report'), title],
       ...totalFields.map((field) => [t(`reports.csv.${field}`), report[field]]),
-      ...warnings.filter(Boolean).map((warning) => [t('shop.note'), warning]),
+      ...notes.map((note) => [t('shop.note'), note]),
     ],
     [
       createHeaderRow(t, 'day', 'revenue', 'invoiceCount'),

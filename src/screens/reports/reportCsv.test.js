@@ -34,6 +34,10 @@ test('keeps a shop name that looks like a formula as text', () => {
   expect(parseRows(createFile({ shopName: '=Quán' }))[0]).toEqual(['Report', "'=Quán"]);
 });
 
+test('notes payments that do not match their totals', () => {
+  expect(createFile({ hasPaymentMismatch: true }).content).toContain('do not match their totals');
+});
+
 test('keeps a negative amount as a number', () => {
   expect(getItemRow('Trà đào', -45_000)).toEqual(['Trà đào', '1', '-45000']);
 });

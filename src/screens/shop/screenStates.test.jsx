@@ -131,6 +131,12 @@ describe.each(SHOP_SCREENS)('%s of a shop', (name, route, pattern, text) => {
     expect(await screen.findByText('Catching up. Sending 42 more changes')).toBeOnTheScreen();
   });
 
+  test('says when changes of the shop could not be read', async () => {
+    await renderApp({ route, shops: [createShop({ rejectedChangeCount: 2 })] });
+
+    expect(await screen.findByText(/2 changes could not be read/)).toBeOnTheScreen();
+  });
+
   test('marks old data while its refetch is slow', async () => {
     const { emit, runtime, server } = await renderApp({ route });
     await screen.findByText(text);

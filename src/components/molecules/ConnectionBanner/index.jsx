@@ -1,26 +1,37 @@
 import { useTranslation } from 'react-i18next';
-import { useConnectionStatus, useFormat, useShopsStore, useShopStatus } from '../../../hooks';
+import {
+  useConnectionStatus,
+  useFormat,
+  useSavedTime,
+  useShop,
+  useShopStatus,
+} from '../../../hooks';
 import { isDisconnected } from '../../../stores/connectionStore';
 import { Callout, ErrorCallout } from '../Callout';
 import { SHOP_STATE_APPEARANCES } from '../ShopStatusPill/appearances';
 
-/** Formats when the resource was fetched, or else when the shop summaries were. */
-function useSavedTime({ shopId, updatedAt }) {
-  const { formatRecentTime } = useFormat();
-  return useShopsStore((state) => {
-    const timezone = state.shopsById[shopId ?? state.shopIds[0]]?.timezone;
-    const savedAt = (updatedAt ?? state.updatedAt) + state.clockSkewMs;
-    return timezone && formatRecentTime(savedAt, timezone, state.serverNow);
-  });
-}
-
 function SavedTimeCallout({ resource, ...calloutProps }) {
   const { t } = useTranslation();
-  const time = useSavedTime(resource);
+  const time = useSavedTime(resource, useFormat().formatRecentTime);
   return <Callout isInline {...calloutProps} message={time && t('connection.savedAt', { time })} />;
 }
 
-/** Says why the data that a resource shows may be out of date, and renders nothing when it is live. */
+function RejectedChangesCallout({ shopId, style }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const count = useShop(shopId, (shop) => shop.rejectedChangeCount);
+  if (!count) return null;
+  return (
+    <Callout
+      isInline
+      title={t('connection.sheet.rejected.problem', { count, formattedCount: formatNumber(count) })}
+      message={t('connection.incomplete')}
+      style={style}
+    />
+  );
+}
+
+/** Says why the data that a resource shows may be out of date or incomplete, if it may be. */
 export function ConnectionBanner({ resource, style }) {
   const { t } = useTranslation();
   const status = useConnectionStatus();
@@ -53,7 +64,10 @@ export function ConnectionBanner({ resource, style }) {
       <SavedTimeCallout {...quietProps} resource={resource} title={t('connection.updating')} />
     );
   }
-  if (!shopStatus || ['online', 'unknown'].includes(shopStatus.state)) return null;
+  if (!shopStatus) return null;
+  if (['online', 'unknown'].includes(shopStatus.state)) {
+    return <RejectedChangesCallout shopId={resource.shopId} style={style} />;
+  }
   return (
     <Callout
       {...quietProps}

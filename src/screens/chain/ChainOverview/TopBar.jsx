@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import max from 'lodash/max';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,13 +13,14 @@ import {
 import { useAccount, useFormat, useShopsStore } from '../../../hooks';
 import { selectShops } from '../../../stores/shopsStore';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
+import { getChainShiftDay } from '../../../utils/chainTotals';
 import useStyles from './styles';
 
 function selectBarState(state) {
   const shops = selectShops(state);
   return {
     // The day of the figures, which after midnight is still the previous calendar date.
-    shiftDay: max(shops.map((shop) => shop.shiftDay)),
+    shiftDay: getChainShiftDay(shops),
     // An account that holds only manager access cannot link a shop.
     canLinkShop: shops.length === 0 || shops.some(({ role }) => role === 'owner'),
   };

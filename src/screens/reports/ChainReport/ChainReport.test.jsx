@@ -63,6 +63,13 @@ test('ends on the latest shift day of any shop', async () => {
   await waitForQuery(app, CHAIN_REPORT_ROUTE, { from: '2027-01-05', to: '2027-01-11' });
 });
 
+test('does not end on the date of a shop whose clock is wrong', async () => {
+  const shops = createShops({ shiftDay: '2027-02-09', hasClockWarning: true });
+  const app = await renderChainReport({ shops });
+
+  await waitForQuery(app, CHAIN_REPORT_ROUTE, { from: '2027-01-04', to: '2027-01-10' });
+});
+
 test('is locked when no shop has online reporting', async () => {
   await renderChainReport({ shops: [createShop({ reportingEnabled: false })] });
 

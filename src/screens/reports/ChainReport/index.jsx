@@ -1,10 +1,10 @@
-import max from 'lodash/max';
 import { useTranslation } from 'react-i18next';
 import { getChainReportResource } from '../../../api/reports';
 import { Callout, Header, Screen, StaleTheme } from '../../../components';
 import { useConnectionStatus, useResource, useShopsStore } from '../../../hooks';
 import { isDisconnected } from '../../../stores/connectionStore';
 import { selectShops } from '../../../stores/shopsStore';
+import { getChainShiftDay } from '../../../utils/chainTotals';
 import { ResourceScroll } from '../../shop/ResourceBody';
 import { describeGaps } from '../describeGaps';
 import { getEmptyState } from '../getEmptyState';
@@ -12,6 +12,7 @@ import { LockedNotice } from '../LockedNotice';
 import { RangePicker, useDayRange } from '../RangePicker';
 import { createChainReportFile } from '../reportCsv';
 import { ReportSkeleton, ReportSummary } from '../ReportSummary';
+import { useOutdatedWarning } from '../useOutdatedWarning';
 import { ShopRanking } from './ShopRanking';
 import useStyles from './styles';
 
@@ -31,7 +32,7 @@ function UnlockedReport({ today, navigation }) {
   );
   const excludedNames = report?.excludedShops.map(({ name }) => name).join(', ');
   const exclusionWarning = excludedNames && t('reports.chain.excluded', { names: excludedNames });
-  const warnings = [exclusionWarning, gapWarning];
+  const warnings = [useOutdatedWarning(resource), exclusionWarning, gapWarning];
 
   const openShop = (shopId) =>
     navigation.push('Shop', {
@@ -82,8 +83,7 @@ export function ChainReport({ navigation }) {
     const shops = selectReportingShops(state);
     return {
       shopCount: shops.length,
-      // Shops can be on different shift days; the latest one leaves no sale out.
-      today: max(shops.map(({ shiftDay }) => shiftDay)),
+      today: getChainShiftDay(shops),
     };
   });
   return (

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 import {
   createErrorReply,
@@ -196,6 +196,24 @@ describe('sharing', () => {
       mimeType: 'text/csv',
       content: expect.stringContaining('Cà phê sữa đá,642,19260000'),
     });
+  });
+
+  test('adds no note to live figures', async () => {
+    const app = await renderTab('Reports');
+    await press('Share as CSV');
+
+    expect(app.device.shareFile.mock.lastCall[0].content).not.toContain('Note');
+  });
+
+  test('notes when the figures were saved if the phone is offline', async () => {
+    const app = await renderTab('Reports');
+    await screen.findByText('642 sold');
+    act(() => app.device.network.set(false));
+    await press('Share as CSV');
+
+    expect(app.device.shareFile.mock.lastCall[0].content).toMatch(
+      /Figures saved at \d\d:\d\d, 10 Jan 2027/,
+    );
   });
 
   test('says when it fails', async () => {

@@ -10,6 +10,7 @@ import { LockedNotice } from '../LockedNotice';
 import { RangePicker, useDayRange } from '../RangePicker';
 import { createShopReportFile } from '../reportCsv';
 import { ReportSkeleton, ReportSummary } from '../ReportSummary';
+import { useOutdatedWarning } from '../useOutdatedWarning';
 
 function TopItems({ items }) {
   const { t } = useTranslation();
@@ -43,11 +44,11 @@ function UnlockedReport({ shopId, initialSelection, lockedNotice }) {
   }));
   const dayRange = useDayRange(shiftDay, initialSelection);
   const resource = useResource(getShopReportResource(shopId, dayRange.range));
+  const warnings = [useOutdatedWarning(resource), gapWarning];
   // The server can refuse before the summary that says so has arrived.
   if (resource.error?.code === 'reporting_disabled') return lockedNotice;
 
-  const createFile = () =>
-    createShopReportFile(t, { shopName, report: resource.data, warnings: [gapWarning] });
+  const createFile = () => createShopReportFile(t, { shopName, report: resource.data, warnings });
   return (
     <>
       <RangePicker dayRange={dayRange} />

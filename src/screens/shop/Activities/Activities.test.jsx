@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 import {
   createErrorReply,
@@ -193,6 +193,15 @@ describe('By staff', () => {
       from: '2027-01-04',
       to: '2027-01-10',
     });
+  });
+
+  test('opens only the activities without a name from the "No name" row', async () => {
+    const [person] = createStaffSummary().items;
+    const summary = createStaffSummary({ items: [{ ...person, staffName: '' }] });
+    const app = await renderStaffView({ routes: { [STAFF_SUMMARY_ROUTE]: summary } });
+    await press(/No name/);
+
+    await waitFor(() => expect(getQueries(app, ACTIVITIES_ROUTE).at(-1).staffName).toBe(' '));
   });
 
   test('covers only the current shift day without online reporting', async () => {

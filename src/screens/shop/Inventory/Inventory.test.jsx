@@ -41,7 +41,7 @@ test('shows quantities as sent, negative ones included', async () => {
   expect(screen.getByText('Minimum 5 kg')).toBeOnTheScreen();
 });
 
-test.each(['duong', ' ĐƯỜNG ', 'Đường'.normalize('NFD'), 'cat duong'])(
+test.each(['duong', ' ĐƯỜNG ', 'Ðường', 'Đường'.normalize('NFD'), 'cat duong'])(
   'finds "Đường cát" by %j while offline',
   async (text) => {
     const app = await renderTab('Inventory');

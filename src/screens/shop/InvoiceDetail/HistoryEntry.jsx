@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Divider, FittedText, Icon, ListRow, Text } from '../../../components';
@@ -64,20 +65,22 @@ export function HistoryEntry({ entry, timezone }) {
   const { type, staffName, occurredAt, note, before, after } = entry;
   const isEdit = type === 'invoice_edit';
   const editAmount = before && formatSignedMoney(after.total - before.total);
+  // Some shop software empties an invoice as it deletes it.
+  const hasChanges = Boolean(before) && (isEdit || !isEqual(before, after));
   return (
     <Card isList>
       <ListRow
         {...ACTIVITY_APPEARANCES[type]}
         title={t(`activities.types.${type}`)}
         subtitle={joinDetails(staffName, formatDateTime(occurredAt, timezone))}
-        value={isEdit ? editAmount : formatMoney(after.total)}
+        value={isEdit ? editAmount : formatMoney((before ?? after).total)}
       />
       <View style={styles.history}>
         <Text variant="caption" color={note ? 'text' : 'textSecondary'}>
           {note ? t('invoice.history.reason', { note }) : t('invoice.history.noReason')}
         </Text>
-        {isEdit && <Divider />}
-        {isEdit && before && <Changes before={before} after={after} />}
+        {(isEdit || hasChanges) && <Divider />}
+        {hasChanges && <Changes before={before} after={after} />}
         {isEdit && !before && (
           <Text variant="caption" color="textSecondary">
             {t('invoice.history.noEarlierVersion')}

@@ -128,6 +128,20 @@ test('explains an edit that has no earlier version', async () => {
   expect(screen.getByText(/edited before it first synced/)).toBeOnTheScreen();
 });
 
+test('shows what was on an invoice that was emptied as it was deleted', async () => {
+  const deletion = createEdit({
+    type: 'invoice_delete',
+    before: createInvoiceContent({ lines: [createInvoiceLine('Bạc xỉu', 3, 35_000)] }),
+    after: createInvoiceContent({ total: 0, lines: [] }),
+  });
+  await renderInvoice({ status: 'deleted', total: 0, lines: [], history: [deletion] });
+
+  expect(getChanges()).toEqual([
+    'Bạc xỉu: from 3 × 35,000 ₫ to Removed',
+    'Total: from 105,000 ₫ to 0 ₫',
+  ]);
+});
+
 test('labels an invoice that is deleted while on screen', async () => {
   const app = await renderInvoice();
   const history = [createEdit({ type: 'invoice_delete' })];

@@ -37,6 +37,16 @@ function SyncResult({ shift: { unsyncedRevenue, unsyncedInvoiceCount } }) {
     return <Callout {...MATCH_APPEARANCE} title={t('shift.sync.matches')} />;
   }
 
+  if (unsyncedInvoiceCount === 0) {
+    const amount = formatMoney(Math.abs(unsyncedRevenue));
+    return (
+      <Callout
+        title={t('shift.sync.different.title', { amount })}
+        message={t('shift.sync.different.message')}
+      />
+    );
+  }
+
   // Revenue decides the wording; the count does only when revenue agrees.
   const direction = (unsyncedRevenue || unsyncedInvoiceCount) > 0 ? 'missing' : 'extra';
   const title =

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { createShop, createShopState, press, SHOP_ID } from '../../../../dev/testing';
 import {
@@ -101,6 +101,21 @@ test('renders only the visible part of 300 tables', async () => {
 
   expect(screen.getAllByText(/^T\d+$/).length).toBeLessThan(180);
 });
+
+test.each(['occupied', 'awaiting_payment'])(
+  'refetches the clocks when the first table in use arrives as %s',
+  async (state) => {
+    const list = createTableList([createFreeTable('T1')], { refreshInSeconds: null });
+    const app = await renderTab('Tables', { routes: { [TABLES_ROUTE]: list } });
+    await screen.findByText('T1');
+    const requestCount = app.server.getRequests(TABLES_ROUTE).length;
+    emitTableUpdate(app, 2, { items: [createOccupiedTable('T1', { state })] });
+
+    await waitFor(() =>
+      expect(app.server.getRequests(TABLES_ROUTE).length).toBeGreaterThan(requestCount),
+    );
+  },
+);
 
 test('applies 100 events without a request or a render of another tile', async () => {
   const figureSpy = jest.spyOn(figureModule, 'Figure');
