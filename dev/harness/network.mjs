@@ -6,6 +6,8 @@ import shuffle from 'lodash/shuffle.js';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
+const FIRST_PORT = 8200;
+const PORTS_PER_WORKER = 100;
 const VIRTUAL_INTERFACE_PATTERN =
   /^(docker|br-|bridge|veth|virbr|vmnet|vboxnet|u?tun|wg|tailscale)/;
 
@@ -18,9 +20,14 @@ export function findLanHost() {
   return lanInterface?.address ?? LOOPBACK_HOST;
 }
 
-/** The range is below the ephemeral ports, so an outgoing connection cannot take the result. */
+/**
+ * Nothing else can take the result before it is bound: each Playwright worker has its own range,
+ * and the ranges are below the ephemeral ports of outgoing connections.
+ */
 export function findFreePort() {
-  return getPort({ host: LOOPBACK_HOST, port: shuffle([...portNumbers(8200, 8299)]) });
+  const firstPort = FIRST_PORT + PORTS_PER_WORKER * Number(process.env.TEST_PARALLEL_INDEX ?? 0);
+  const ports = portNumbers(firstPort, firstPort + PORTS_PER_WORKER - 1);
+  return getPort({ host: LOOPBACK_HOST, port: shuffle([...ports]) });
 }
 
 /** Starts a `net.Server` and returns its port. */

@@ -1,5 +1,9 @@
 import { ACCOUNT_SCOPE, getShopScope } from '../api/resources';
 
+const MIDNIGHT_HOUR = 24;
+
+const isDayBound = ({ meta }) => Boolean(meta?.isDayBound);
+
 /** Drops or invalidates the screen data that a change from `previous` to `shop` affects. */
 function reconcileShop(queryClient, previous, shop) {
   const queryKey = getShopScope(previous.id);
@@ -14,7 +18,11 @@ function reconcileShop(queryClient, previous, shop) {
     queryClient.resetQueries({ queryKey: ACCOUNT_SCOPE, predicate });
   }
   if (shop.shiftDay !== previous.shiftDay) {
-    queryClient.resetQueries({ queryKey, predicate: ({ meta }) => Boolean(meta?.isDayBound) });
+    queryClient.resetQueries({ queryKey, predicate: isDayBound });
+  }
+  // Sales offers the next calendar date from midnight.
+  if (previous.currentHour < MIDNIGHT_HOUR && shop.currentHour >= MIDNIGHT_HOUR) {
+    queryClient.invalidateQueries({ queryKey, predicate: isDayBound });
   }
   // The version decreases when the server is restored from a backup.
   if (shop.shiftDay !== previous.shiftDay || shop.version < previous.version) {

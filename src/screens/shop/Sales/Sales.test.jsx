@@ -87,6 +87,16 @@ test('narrows the totals and the invoices to one calendar date of the shift day'
   await waitForQuery(app, INVOICES_ROUTE, { date: '2027-01-11' });
 });
 
+test('offers the next calendar date from midnight, without a sale', async () => {
+  const app = await renderTab('Sales');
+  await screen.findByTestId('sales-revenue');
+  app.server.setRoutes(overnightRoutes);
+  app.emit('shop:state', createShopState({ currentHour: 24 }));
+  await press(/Change date/);
+
+  expect(await screen.findByRole('radio', { name: /Monday, 11 January/ })).toBeOnTheScreen();
+});
+
 test('drops the chosen date at the rollover', async () => {
   const app = await renderTab('Sales', { routes: overnightRoutes });
   await selectDate(/Sunday, 10 January/);
