@@ -5,7 +5,9 @@ import {
   buildCancellationChange,
   buildInvoiceChange,
   buildLine,
+  buildRevisionChange,
   buildSession,
+  buildShiftCloseChange,
   buildTableChange,
   getTimestamp,
 } from '../harness/changes.mjs';
@@ -122,6 +124,35 @@ scene('connection-sheet-problems', async ({ app, capture, createShop, owner }) =
   await app.signIn(owner);
   await openConnectionSheet(app, shop);
   await capture();
+});
+
+for (const tab of ['tables', 'sales']) {
+  scene(`${tab}-rejected-changes`, async ({ app, capture, owner, shop }) => {
+    const table = buildTableChange(1, { session: buildSession() });
+    const invoices = [buildInvoiceChange(120_000), buildInvoiceChange('not a number')];
+    await shop.agent.sendChanges([table, ...invoices]);
+    await app.signIn(owner);
+    await app.openShop(shop, tab);
+    await capture();
+  });
+}
+
+scene('invoice-deleted-and-emptied', async ({ app, capture, owner, shop }) => {
+  const invoice = buildInvoiceChange(120_000);
+  const deletion = { status: 'deleted', total: 0, lines: [], payments: [] };
+  await shop.sendChanges([invoice, buildRevisionChange(invoice, deletion)]);
+  await app.signIn(owner);
+  await openActivity(app, shop, 'invoice_delete');
+  await capture();
+});
+
+scene('shift-summary-totals-differ', async ({ app, capture, owner, shop }) => {
+  const cash = { expectedCash: 100_000, countedCash: 100_000 };
+  const shift = { openedAt: getTimestamp(60), revenue: 100_000, invoiceCount: 1, ...cash };
+  await shop.sendChanges([buildInvoiceChange(70_000), buildShiftCloseChange(shift)]);
+  await app.signIn(owner);
+  await openActivity(app, shop, 'shift_close');
+  await capture({ isScrolledToEnd: true });
 });
 
 scene('table-detail-cancelled-line', async ({ app, capture, owner, shop }) => {

@@ -23,7 +23,6 @@ function RejectedChangesCallout({ shopId, style }) {
   if (!count) return null;
   return (
     <Callout
-      isInline
       title={t('connection.sheet.rejected.problem', { count, formattedCount: formatNumber(count) })}
       message={t('connection.incomplete')}
       style={style}
