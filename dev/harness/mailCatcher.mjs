@@ -4,7 +4,8 @@ import { SMTPServer } from 'smtp-server';
 import { LOOPBACK_HOST, startListening } from './network.mjs';
 
 const LINK_PATTERN = /https?:\/\/\S+/;
-const CODE_PATTERN = /\b[A-HJ-NP-Z2-9]{4}[- ]?[A-HJ-NP-Z2-9]{4}\b/;
+// A whole line, because eight digits of an e-mail address in the text would match too.
+const CODE_PATTERN = /^[A-HJ-NP-Z2-9]{4}[- ]?[A-HJ-NP-Z2-9]{4}$/m;
 const MAIL_TIMEOUT_MS = 30_000;
 
 /** An SMTP server that keeps each mail as `{recipient, subject, text, link, code}`. */
@@ -14,7 +15,7 @@ export async function startMailCatcher({ onMail } = {}) {
   async function receiveMail(stream, envelope) {
     const { subject, text } = await simpleParser(stream);
     const link = text.match(LINK_PATTERN)?.[0];
-    const code = text.replace(LINK_PATTERN, '').match(CODE_PATTERN)?.[0];
+    const code = text.match(CODE_PATTERN)?.[0];
     const mail = { recipient: envelope.rcptTo[0].address, subject, text, link, code };
     mails.push(mail);
     onMail?.(mail);
