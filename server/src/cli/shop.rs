@@ -115,8 +115,12 @@ impl ShopCommand {
                     "this deletes all data of {:?}: repeat with --yes",
                     shop.name
                 );
-                shop::Entity::delete_by_id(shop.id).exec(database).await?;
-                Ok(())
+                // Years of history can take longer than a statement outside a transaction may.
+                let transaction = database.begin().await?;
+                shop::Entity::delete_by_id(shop.id)
+                    .exec(&transaction)
+                    .await?;
+                Ok(transaction.commit().await?)
             }
         }
     }

@@ -6,7 +6,7 @@
 
 use std::time::{Duration, Instant};
 
-use deadpool::managed::{Manager, Metrics, Object, Pool, QueueMode, RecycleResult};
+use deadpool::managed::{Manager, Metrics, Object, Pool, QueueMode, RecycleError, RecycleResult};
 use sea_orm::sqlx::postgres::{PgConnectOptions, PgQueryResult, PgRow};
 use sea_orm::sqlx::query::Query;
 use sea_orm::sqlx::{self, AssertSqlSafe, Connection, PgConnection, Postgres};
@@ -18,6 +18,8 @@ use super::ACQUIRE_TIMEOUT;
 
 /// Bounds the wait for a connection that stops answering without closing.
 const STATEMENT_TIMEOUT: Duration = Duration::from_secs(10);
+/// A connection that is still busy after this time is closed, and the next one is used.
+const CANCELLED_STATEMENT_TIMEOUT: Duration = Duration::from_millis(200);
 const MAX_IDLE_TIME_WITHOUT_PING: Duration = Duration::from_secs(1);
 
 #[derive(Clone)]
@@ -112,11 +114,12 @@ impl Manager for ConnectionManager {
         pooled: &mut PooledConnection,
         _: &Metrics,
     ) -> RecycleResult<sqlx::Error> {
-        let needs_ping = pooled
-            .last_success_at
-            .is_none_or(|time| time.elapsed() > MAX_IDLE_TIME_WITHOUT_PING);
-        if needs_ping {
-            pooled.connection.ping().await?;
+        match pooled.last_success_at {
+            Some(time) if time.elapsed() < MAX_IDLE_TIME_WITHOUT_PING => {}
+            Some(_) => pooled.connection.ping().await?,
+            None => timeout(CANCELLED_STATEMENT_TIMEOUT, pooled.connection.ping())
+                .await
+                .map_err(|_| RecycleError::message("a cancelled statement is still running"))??,
         }
         Ok(())
     }

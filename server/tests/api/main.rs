@@ -43,3 +43,4 @@ mod support;
 mod sync;
 mod tables;
 mod team;
+mod top_items;

@@ -1,8 +1,12 @@
+use std::time::Duration;
+
 use futures_util::StreamExt;
 use futures_util::stream::FuturesUnordered;
+use sea_orm::ConnectionTrait;
 use serde_json::json;
 
 use crate::support::changes::*;
+use crate::support::server::TestServer;
 use crate::support::shop::start_shop;
 use crate::support::socket::TestSocket;
 
@@ -41,4 +45,17 @@ async fn sync_finishes_before_queued_sign_ins() {
 
     shop.sync(&[build_invoice("I1", 1000, json!({}))]).await;
     assert!(sign_ins.iter().any(|request| !request.is_finished()));
+}
+
+#[tokio::test]
+async fn cancelled_statement_does_not_block_the_next_request() {
+    let server = TestServer::start_with_settings(&[("DATABASE_POOL_SIZE", "1")]).await;
+    let statement = server
+        .state
+        .database
+        .execute_unprepared("SELECT pg_sleep(60)");
+    let result = tokio::time::timeout(Duration::from_millis(500), statement).await;
+    assert!(result.is_err());
+
+    assert_eq!(server.anonymous.get("/health").await.status, 200);
 }

@@ -86,3 +86,20 @@ pub fn build_member_transaction(id: &str, member_id: &str, overrides: Value) -> 
     let defaults = json!({"id": id, "memberId": member_id, "amount": 100_000, "pointsDelta": 10, "at": START_TIME});
     build_change("member_transaction", defaults, overrides)
 }
+
+/// An invoice created at noon of `day`.
+pub fn build_invoice_on(
+    id: &str,
+    total: i64,
+    day: impl std::fmt::Display,
+    overrides: Value,
+) -> Value {
+    build_invoice(
+        id,
+        total,
+        merge_fields(
+            json!({"createdAt": format!("{day}T12:00:00+07:00")}),
+            overrides,
+        ),
+    )
+}

@@ -50,8 +50,9 @@ fn get_administrator_url() -> Url {
 }
 
 async fn execute_as_administrator(sql: String) {
-    let connection = Database::connect(&get_administrator_url(), 1)
+    let connection = sea_orm::Database::connect(get_administrator_url().as_str())
         .await
         .unwrap();
     connection.execute_unprepared(&sql).await.unwrap();
+    connection.close().await.unwrap();
 }
